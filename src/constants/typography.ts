@@ -1,0 +1,36 @@
+import { Platform } from 'react-native';
+
+export const fontFiles = {
+  'Inter-ExtraLight': require('@assets/fonts/Inter-ExtraLight.ttf'),
+  'Inter-Regular': require('@assets/fonts/Inter-Regular.ttf'),
+  'Inter-SemiBold': require('@assets/fonts/Inter-SemiBold.ttf'),
+  Icons: require('@assets/fonts/Icons.ttf'),
+};
+
+/** One family per weight: Android ignores `fontWeight` on a font loaded by name. */
+export const fonts = {
+  thin: 'Inter-ExtraLight',
+  regular: 'Inter-Regular',
+  bold: 'Inter-SemiBold',
+  icons: 'Icons',
+} as const satisfies Record<string, keyof typeof fontFiles>;
+
+/** `maxScale` limits growth under large-text settings, most of all for what is large already. */
+export const typeScale = {
+  temperature: { size: 96, line: 104, maxScale: 1.1 },
+  gauge: { size: 40, line: 46, maxScale: 1 },
+  title: { size: 28, line: 34, maxScale: 1.4 },
+  heading: { size: 20, line: 26, maxScale: 1.7 },
+  lead: { size: 17, line: 22, maxScale: 1.9 },
+  body: { size: 15, line: 20, maxScale: 2 },
+  small: { size: 13, line: 18, maxScale: 2 },
+  caption: { size: 12, line: 16, maxScale: 2 },
+  /** For the tab bar and chart axes, whose slots cannot grow. */
+  fixed: { size: 12, line: 16, maxScale: 1.15 },
+} as const;
+
+export type TypeSize = keyof typeof typeScale;
+
+/** Phones enlarge text by themselves; a browser only says what size its user prefers. */
+export const browserTextScale: number =
+  Platform.OS === 'web' ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16 : 1;
