@@ -1,0 +1,36 @@
+import type { Coordinates } from './types';
+
+const KM_PER_DEGREE = 111.2;
+
+/** Two decimals are about a kilometre: enough for the weather, too coarse for an address. */
+export function rounded({ lat, lon }: Coordinates): Coordinates {
+  const round = (degrees: number): number => Number(degrees.toFixed(2)) || 0;
+  return { lat: round(lat), lon: round(lon) };
+}
+
+/** Places with the same key are the same place, and share their saved data. */
+export function placeKey(position: Coordinates): string {
+  const { lat, lon } = rounded(position);
+  return `${lat.toFixed(2)},${lon.toFixed(2)}`;
+}
+
+export function isSamePlace(a: Coordinates, b: Coordinates): boolean {
+  return placeKey(a) === placeKey(b);
+}
+
+/** Treats the ground as flat, which is exact enough over the tens of kilometres compared here. */
+export function distanceKm(a: Coordinates, b: Coordinates): number {
+  const eastward = (a.lon - b.lon) * Math.cos((((a.lat + b.lat) / 2) * Math.PI) / 180);
+  return Math.hypot(a.lat - b.lat, eastward) * KM_PER_DEGREE;
+}
+
+/** Nearest first. */
+export function within<T extends Coordinates>(
+  km: number,
+  centre: Coordinates,
+  candidates: readonly T[],
+): T[] {
+  return candidates
+    .filter((candidate) => distanceKm(centre, candidate) <= km)
+    .sort((a, b) => distanceKm(centre, a) - distanceKm(centre, b));
+}

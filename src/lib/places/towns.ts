@@ -1,0 +1,55 @@
+import townsFile from '@assets/towns.json';
+
+import { NAME_FIELD, type Language } from '../language';
+import { createFilter } from '../search/filter';
+import { TASHKENT, type Zone } from '../zone';
+
+import type { BundledTown, Place } from './types';
+
+/** In each region the capital comes first. */
+export const TOWNS: readonly BundledTown[] = townsFile;
+
+// prettier-ignore
+export const REGION_CODES = [
+  'UZ-TK', 'UZ-AN', 'UZ-BU', 'UZ-FA', 'UZ-JI', 'UZ-NG', 'UZ-NW',
+  'UZ-QA', 'UZ-QR', 'UZ-SA', 'UZ-SI', 'UZ-SU', 'UZ-TO', 'UZ-XO',
+] as const;
+
+export type RegionCode = (typeof REGION_CODES)[number];
+
+const UZBEK_ZONES = [TASHKENT.name, 'Asia/Samarkand'];
+
+export const filterTowns = createFilter<BundledTown>((town) => [
+  town.nameUz,
+  town.nameRu,
+  town.nameEn,
+  ...(town.aliases ?? []),
+]);
+
+/** The capital, then the rest by their names in that language. */
+export function townsOf(region: RegionCode, language: Language): BundledTown[] {
+  const field = NAME_FIELD[language];
+  const towns = TOWNS.filter(({ regionCode }) => regionCode === region);
+  return [...towns.slice(0, 1), ...towns.slice(1).sort((a, b) => (a[field] < b[field] ? -1 : 1))];
+}
+
+export function placeOfTown({ nameUz, nameRu, nameEn, regionCode, lat, lon }: BundledTown): Place {
+  return {
+    name: nameEn,
+    nameUz,
+    nameRu,
+    nameEn,
+    region: regionCode,
+    country: 'Uzbekistan',
+    countryCode: 'UZ',
+    lat,
+    lon,
+    timezone: TASHKENT.name,
+    source: 'bundled',
+  };
+}
+
+/** A fix far from any town has no country, so its forecast's zone decides. */
+export function isAbroad({ countryCode }: Place, zone?: Zone): boolean {
+  return countryCode ? countryCode !== 'UZ' : !UZBEK_ZONES.includes(zone?.name ?? '');
+}

@@ -1,0 +1,36 @@
+import { createFilter } from '../search/filter';
+
+import type { Rate } from './types';
+
+export type Direction = 'rose' | 'fell' | 'unchanged' | 'unknown';
+
+const PINNED_CODES = ['USD', 'EUR', 'RUB'];
+const LETTER_TO_FLAG_LETTER = 0x1f1e6 - 'A'.charCodeAt(0);
+
+export function arrangeRates(rows: Rate[]): { pinned: Rate[]; others: Rate[] } {
+  return {
+    pinned: PINNED_CODES.flatMap((code) => rows.filter((row) => row.code === code)),
+    others: rows
+      .filter(({ code }) => !PINNED_CODES.includes(code))
+      .sort((a, b) => (a.code < b.code ? -1 : 1)),
+  };
+}
+
+export const filterRates = createFilter<Rate>((rate) => [
+  rate.code,
+  rate.nameUz,
+  rate.nameRu,
+  rate.nameEn,
+]);
+
+export function directionOf({ diff }: Rate): Direction {
+  if (diff === null) return 'unknown';
+  if (diff === 0) return 'unchanged';
+  return diff > 0 ? 'rose' : 'fell';
+}
+
+/** A currency's code starts with its country's, except for the X codes, which have no country. */
+export function flagOf(code: string): string | null {
+  if (code.startsWith('X')) return null;
+  return String.fromCodePoint(...[0, 1].map((at) => code.charCodeAt(at) + LETTER_TO_FLAG_LETTER));
+}
