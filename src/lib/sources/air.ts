@@ -1,0 +1,83 @@
+import * as v from 'valibot';
+
+import type { AirHour, AirSeries } from '../air/types';
+import { HOUR } from '../calendar';
+import type { Measure } from '../numbers';
+import type { Coordinates } from '../places/types';
+
+import { getJson } from './http';
+import { columns, measure, placeParams, series, timeAxis, ZoneFields, zoneOf } from './openMeteo';
+
+const URL = 'https://air-quality-api.open-meteo.com/v1/air-quality';
+
+const VARIABLES = [
+  'us_aqi',
+  'us_aqi_pm2_5',
+  'us_aqi_pm10',
+  'us_aqi_nitrogen_dioxide',
+  'us_aqi_ozone',
+  'us_aqi_sulphur_dioxide',
+  'us_aqi_carbon_monoxide',
+  'pm2_5',
+  'pm10',
+  'carbon_monoxide',
+  'nitrogen_dioxide',
+  'sulphur_dioxide',
+  'ozone',
+  'dust',
+  'uv_index',
+] as const;
+
+const Hourly = v.pipe(
+  columns(
+    v.object({ time: timeAxis(HOUR), ...v.entriesFromList(VARIABLES, series(measure(0, 1e6))) }),
+  ),
+  v.check((hourly) => VARIABLES.some((name) => name in hourly)),
+);
+
+const Answer = v.object({ ...ZoneFields.entries, hourly: Hourly });
+
+function hoursOf(hourly: v.InferOutput<typeof Hourly>): AirHour[] {
+  return hourly.time.map((time, row) => {
+    const value = (name: (typeof VARIABLES)[number]): Measure => hourly[name]?.[row] ?? null;
+    return {
+      time,
+      aqi: value('us_aqi'),
+      uv: value('uv_index'),
+      concentration: {
+        pm25: value('pm2_5'),
+        pm10: value('pm10'),
+        dust: value('dust'),
+        co: value('carbon_monoxide'),
+        no2: value('nitrogen_dioxide'),
+        so2: value('sulphur_dioxide'),
+        o3: value('ozone'),
+      },
+      subIndex: {
+        pm25: value('us_aqi_pm2_5'),
+        pm10: value('us_aqi_pm10'),
+        o3: value('us_aqi_ozone'),
+        no2: value('us_aqi_nitrogen_dioxide'),
+        so2: value('us_aqi_sulphur_dioxide'),
+        co: value('us_aqi_carbon_monoxide'),
+      },
+    };
+  });
+}
+
+export async function fetchAir(position: Coordinates, signal?: AbortSignal): Promise<AirSeries> {
+  // Yesterday's hours feed the NowCast and the 24-hour means.
+  const params = {
+    ...placeParams(position),
+    hourly: VARIABLES.join(),
+    past_days: 1,
+    forecast_days: 5,
+  };
+  const answer = v.parse(Answer, await getJson(URL, params, signal));
+  const fetchedAt = Date.now();
+  return {
+    fetchedAt,
+    zone: zoneOf(answer, fetchedAt, answer.hourly.time),
+    hours: hoursOf(answer.hourly),
+  };
+}

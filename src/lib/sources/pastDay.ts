@@ -1,0 +1,41 @@
+import * as v from 'valibot';
+
+import { DAY, type IsoDate } from '../calendar';
+import { isPresent } from '../numbers';
+import type { Coordinates } from '../places/types';
+import type { PastDay } from '../weather/types';
+
+import { getJson } from './http';
+import { Celsius, columns, dateOf, placeParams, timeAxis, ZoneFields } from './openMeteo';
+
+const URL = 'https://archive-api.open-meteo.com/v1/archive';
+
+const Answer = v.object({
+  ...ZoneFields.entries,
+  daily: columns(
+    v.object({
+      time: timeAxis(DAY),
+      temperature_2m_max: v.array(Celsius),
+      temperature_2m_min: v.array(Celsius),
+    }),
+  ),
+});
+
+export async function fetchPastDay(
+  position: Coordinates,
+  date: IsoDate,
+  signal?: AbortSignal,
+): Promise<PastDay> {
+  const params = {
+    ...placeParams(position),
+    start_date: date,
+    end_date: date,
+    daily: 'temperature_2m_max,temperature_2m_min',
+  };
+  const answer = v.parse(Answer, await getJson(URL, params, signal));
+  const row = answer.daily.time.findIndex((stamp) => dateOf(stamp, answer) === date);
+  const max = answer.daily.temperature_2m_max[row];
+  const min = answer.daily.temperature_2m_min[row];
+  if (!isPresent(max) || !isPresent(min)) throw new Error(`The archive has nothing for ${date}`);
+  return { fetchedAt: Date.now(), date, max, min };
+}
