@@ -1,0 +1,84 @@
+import { weekdayOf, type IsoDate } from '../calendar';
+import { NAME_FIELD, type Language } from '../language';
+import { isPresent, type Measure } from '../numbers';
+import type { Place } from '../places/types';
+import { wholeDegrees, wholeSpeed, type Unit } from '../weather/units';
+import { localDate, localTime, type Zone } from '../zone';
+
+import { TRANSLATIONS } from './translations';
+
+export const MISSING = '—';
+
+type MeasureFormat = (value: Measure | undefined) => string;
+
+export interface Formats {
+  /** From °C, as `−3°`. */
+  temperature: MeasureFormat;
+  /** From km/h, without the unit. */
+  speed: MeasureFormat;
+  /** From km/h, as `12 km/h`. */
+  wind: MeasureFormat;
+  percent: MeasureFormat;
+  whole: MeasureFormat;
+  /** As `6.2` or `43`: a decimal only where it tells something. */
+  concentration: MeasureFormat;
+  /** As `12,045.60`. */
+  money: MeasureFormat;
+  /** As `+0.60`, `−0.03` or `0.00`. */
+  change(value: Measure, decimals: number): string;
+  /** As `14 Oct`. */
+  day(date: IsoDate): string;
+  /** As `14 Oct 2026`. */
+  date(date: IsoDate): string;
+  /** As `14 Oct, 18:40`. */
+  dayAndTime(time: number, zone: Zone): string;
+  weekday(date: IsoDate, length: 'short' | 'long'): string;
+  placeName(place: Place): string;
+  /** The region and country, as far as they add to the name. */
+  placeArea(place: Place): string;
+}
+
+function orMissing(format: (value: number) => string): MeasureFormat {
+  return (value) => (isPresent(value) ? format(value) : MISSING);
+}
+
+/** Not `Intl`: what it prints for Uzbek differs from phone to phone, and it is slow to start. */
+export function createFormats(language: Language, unit: Unit): Formats {
+  const { notation, units, regions, places } = TRANSLATIONS[language];
+
+  function number(value: number, decimals: number = 0): string {
+    const digits = Math.abs(value).toFixed(decimals);
+    return (value < 0 && Number(digits) > 0 ? '−' : '') + digits.replace('.', notation.decimalMark);
+  }
+
+  function day(date: IsoDate): string {
+    const month = notation.months[Number(date.slice(5, 7)) - 1];
+    return `${Number(date.slice(8))}${notation.beforeMonth}${month}`;
+  }
+
+  function placeArea({ name, region = '', country, source }: Place): string {
+    const regionNames: Record<string, string> = regions;
+    if (source !== 'search') return regionNames[region] ?? '';
+    return [region === name ? '' : region, country].filter(Boolean).join(', ');
+  }
+
+  return {
+    temperature: orMissing((celsius) => `${number(wholeDegrees(celsius, unit))}°`),
+    speed: orMissing((kmh) => number(wholeSpeed(kmh, unit))),
+    wind: orMissing((kmh) => `${wholeSpeed(kmh, unit)} ${units.speed[unit]}`),
+    percent: orMissing((value) => `${number(value)}%`),
+    whole: orMissing((value) => number(value)),
+    concentration: orMissing((value) => number(value, value < 9.95 && value % 1 ? 1 : 0)),
+    money: orMissing((value) =>
+      number(value, 2).replace(/\B(?=(\d{3})+\D)/g, notation.thousandsMark),
+    ),
+    change: (value, decimals) =>
+      value === null ? MISSING : (value > 0 ? '+' : '') + number(value, decimals),
+    day,
+    date: (date) => `${day(date)}${notation.beforeYear}${date.slice(0, 4)}`,
+    dayAndTime: (time, zone) => `${day(localDate(time, zone))}, ${localTime(time, zone)}`,
+    weekday: (date, length) => notation.weekdays[length][weekdayOf(date)] ?? MISSING,
+    placeName: (place) => place[NAME_FIELD[language]] || place.name || places.current,
+    placeArea,
+  };
+}
