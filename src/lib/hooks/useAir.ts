@@ -1,0 +1,30 @@
+import { lastStoredAirHour, nearestHour } from '../air/moment';
+import type { AirMoment, AirSeries } from '../air/types';
+import type { Place } from '../places/types';
+import { queryKeyOf } from '../queries/keys';
+import { seriesSchedule } from '../queries/schedule';
+
+import { useClock } from './useClock';
+import { usePlaceFeed, type PlaceFeed } from './useFeed';
+import { useSources } from './useSources';
+
+export interface ShownAirMoment extends AirMoment {
+  isOutOfDate: boolean;
+}
+
+export function useAir(place: Place): PlaceFeed<AirSeries> {
+  const sources = useSources();
+  return usePlaceFeed<AirSeries>(place, (at) => ({
+    ...seriesSchedule<AirSeries>(),
+    queryKey: queryKeyOf('air', at),
+    queryFn: ({ signal }) => sources.air(at, signal),
+  }));
+}
+
+/** The hour nearest to now or, once the clock has left the series, its last one. */
+export function useAirMoment(series: AirSeries | undefined): ShownAirMoment | undefined {
+  const current = useClock((now) => series && nearestHour(series, now));
+  if (!series) return undefined;
+  const hour = current ?? lastStoredAirHour(series);
+  return hour && { hours: series.hours, zone: series.zone, hour, isOutOfDate: !current };
+}

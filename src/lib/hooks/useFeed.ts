@@ -1,0 +1,43 @@
+import { onlineManager, useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+import { neighboursOf } from '../places/fixes';
+import type { Place } from '../places/types';
+import { usePlaces } from '../stores/places';
+
+/** What a screen needs to know of one source. There is no error: a failure is being offline. */
+export interface Feed<T> {
+  data: T | undefined;
+  isOffline: boolean;
+  isFetching: boolean;
+  refresh(): Promise<unknown>;
+}
+
+export interface PlaceFeed<T> extends Feed<T> {
+  /** Whose data this is. Show this name, not that of the place asked for. */
+  place: Place;
+}
+
+export function useFeed<T>(options: UseQueryOptions<T>): Feed<T> {
+  const { data, isError, errorUpdateCount, isFetching, refetch } = useQuery(options);
+  const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  // A query without data forgets its error while it tries again.
+  const hasFailed = data === undefined ? errorUpdateCount > 0 : isError;
+  return { data, isOffline: hasFailed || !isOnline, isFetching, refresh: refetch };
+}
+
+/** Until a new fix has data of its own, it shows the nearest that is saved. */
+export function usePlaceFeed<T>(
+  place: Place,
+  optionsFor: (place: Place) => UseQueryOptions<T>,
+): PlaceFeed<T> {
+  const feed = useFeed(optionsFor(place));
+  const { favourites, fixes } = usePlaces();
+  const neighbours = feed.data ? [] : neighboursOf(place, favourites, fixes);
+  const saved = useQueries({
+    queries: neighbours.map((neighbour) => ({ ...optionsFor(neighbour), enabled: false })),
+  });
+
+  const nearest = saved.findIndex(({ data }) => data !== undefined);
+  return { ...feed, place: neighbours[nearest] ?? place, data: saved[nearest]?.data ?? feed.data };
+}

@@ -1,0 +1,57 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { MINUTE } from '../calendar';
+import { CURRENT } from '../places/favourites';
+import type { Coordinates, Fix, LocationProblem } from '../places/types';
+import type { Sources } from '../sources/types';
+import { rememberFix } from '../stores/places';
+import { useSettings } from '../stores/settings';
+
+import { useActivePlaceId } from './useActivePlace';
+import { useSources } from './useSources';
+
+const FIX_KEY = ['fix'];
+
+async function takeFix(sources: Sources, mayAsk: boolean): Promise<Fix> {
+  const fix = await sources.locate({ mayAsk });
+  if (fix.position) rememberFix(fix.position);
+  return fix;
+}
+
+/** While the current location is active: one fix at opening or refresh, and never a prompt. */
+export function useSilentFix(): LocationProblem | undefined {
+  const sources = useSources();
+  const onboarded = useSettings((settings) => settings.onboarded);
+  const isFollowing = useActivePlaceId() === CURRENT && onboarded;
+  const { data } = useQuery({
+    queryKey: FIX_KEY,
+    queryFn: () => takeFix(sources, false),
+    enabled: isFollowing,
+    staleTime: (query) => (query.state.data?.position ? MINUTE : 0),
+    refetchOnMount: false,
+  });
+  return isFollowing ? data?.problem : undefined;
+}
+
+export interface LocationRequest {
+  /** `onFound` is skipped when the user has left for another screen meanwhile. */
+  request(onFound?: (position: Coordinates) => void): void;
+  isLocating: boolean;
+  problem: LocationProblem | undefined;
+}
+
+/** For a tap, the only moment at which Sabo may ask for the permission. */
+export function useLocationRequest(): LocationRequest {
+  const sources = useSources();
+  const queryClient = useQueryClient();
+  const { mutate, isPending, data } = useMutation({
+    mutationFn: () => takeFix(sources, true),
+    onSuccess: (fix) => queryClient.setQueryData(FIX_KEY, fix),
+  });
+  return {
+    request: (onFound) =>
+      mutate(undefined, { onSuccess: ({ position }) => position && onFound?.(position) }),
+    isLocating: isPending,
+    problem: data?.problem,
+  };
+}

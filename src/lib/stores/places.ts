@@ -1,0 +1,48 @@
+import uuid from 'react-native-uuid';
+
+import {
+  favouriteAt,
+  validActiveId,
+  withFavourite,
+  withFavouriteMoved,
+  withoutFavourite,
+} from '../places/favourites';
+import { namedForSaving, withLatestFix } from '../places/fixes';
+import type { Coordinates, Favourite, Place } from '../places/types';
+import { PLACES_FORMAT, type Places } from '../storage/userFormats';
+
+import { createSavedStore } from './savedStore';
+import { changeSettings, useSettings } from './settings';
+
+export const {
+  useStore: usePlaces,
+  load: loadPlaces,
+  update: changePlaces,
+} = createSavedStore<Places>('sabo/places', PLACES_FORMAT, (saved) => ({
+  favourites: saved.favourites ?? [],
+  fixes: saved.fixes ?? [],
+}));
+
+/** The favourite at that place, new or not; undefined when there was no room for it. */
+export function saveFavourite(place: Place): Favourite | undefined {
+  const added = { ...namedForSaving(place), id: uuid.v4(), createdAt: new Date().toISOString() };
+  const favourites = withFavourite(usePlaces.getState().favourites, added);
+  changePlaces({ favourites });
+  return favouriteAt(favourites, place);
+}
+
+export function deleteFavourite(id: string): void {
+  const favourites = withoutFavourite(usePlaces.getState().favourites, id);
+  changePlaces({ favourites });
+  changeSettings({
+    activePlaceId: validActiveId(favourites, useSettings.getState().activePlaceId),
+  });
+}
+
+export function moveFavourite(id: string, to: number): void {
+  changePlaces({ favourites: withFavouriteMoved(usePlaces.getState().favourites, id, to) });
+}
+
+export function rememberFix(position: Coordinates): void {
+  changePlaces({ fixes: withLatestFix(usePlaces.getState().fixes, position) });
+}
