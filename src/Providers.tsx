@@ -1,0 +1,60 @@
+import { IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { TroubleScreen } from '@/components/layout/TroubleScreen';
+import { frames } from '@/components/ui/frames';
+import { colors } from '@/constants/theme';
+import { fontFiles } from '@/constants/typography';
+import { useAfterPaint } from '@/lib/hooks/useAfterPaint';
+import { useLaunch } from '@/lib/hooks/useLaunch';
+import { SourcesContext } from '@/lib/hooks/useSources';
+import { createQueryClient } from '@/lib/queries/client';
+import type { Sources } from '@/lib/sources/types';
+
+export function Providers({
+  sources,
+  children,
+}: {
+  sources: Sources;
+  children: ReactNode;
+}): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <SourcesContext value={sources}>
+      <QueryClientProvider client={queryClient}>
+        <StatusBar style="light" />
+        <View style={styles.ground}>
+          <View style={[frames.fill, frames.column]}>
+            <OnceLaunched>{children}</OnceLaunched>
+          </View>
+        </View>
+      </QueryClientProvider>
+    </SourcesContext>
+  );
+}
+
+/** Keeps the splash screen up until the first real frame is drawn. */
+function OnceLaunched({ children }: { children: ReactNode }): ReactElement | null {
+  const { status, isFullyRestored, retry } = useLaunch();
+  const [areFontsLoaded, fontError] = useFonts(fontFiles);
+  // A browser redraws text when its font arrives; a phone does not.
+  const canDrawText = Platform.OS === 'web' || areFontsLoaded || fontError !== null;
+  const isReady = canDrawText && status !== 'pending';
+  const isPainted = useAfterPaint(isReady);
+
+  useEffect(() => {
+    if (isPainted) hideSplashScreen();
+  }, [isPainted]);
+
+  if (!isReady) return null;
+  if (status === 'error') return <TroubleScreen onRetry={retry} />;
+  return <IsRestoringProvider value={!isFullyRestored}>{children}</IsRestoringProvider>;
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, backgroundColor: colors.ground },
+});

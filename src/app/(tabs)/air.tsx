@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { AirCards } from '@/components/air/AirCards';
+import { PlaceScreen } from '@/components/layout/PlaceScreen';
+import { NoPlace } from '@/components/places/emptyScreens';
+import { SkeletonCards } from '@/components/ui/Skeleton';
+import { useActivePlace } from '@/lib/hooks/useActivePlace';
+import { useAir } from '@/lib/hooks/useAir';
+import type { Place } from '@/lib/places/types';
+
+export default function AirTab(): ReactElement {
+  const place = useActivePlace();
+  return place ? <AirAt place={place} /> : <NoPlace />;
+}
+
+function AirAt({ place }: { place: Place }): ReactElement {
+  const feed = useAir(place);
+  return (
+    <PlaceScreen feed={feed} skeleton={<SkeletonCards heights={[272, 262, 250]} />}>
+      {feed.data && <AirCards series={feed.data} />}
+    </PlaceScreen>
+  );
+}

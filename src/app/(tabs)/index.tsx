@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { PlaceScreen } from '@/components/layout/PlaceScreen';
+import { NoPlace } from '@/components/places/emptyScreens';
+import { WeatherCards } from '@/components/weather/WeatherCards';
+import { WeatherSkeleton } from '@/components/weather/WeatherSkeleton';
+import { useActivePlace } from '@/lib/hooks/useActivePlace';
+import { useForecast } from '@/lib/hooks/useForecast';
+import type { Place } from '@/lib/places/types';
+
+export default function WeatherTab(): ReactElement {
+  const place = useActivePlace();
+  return place ? <WeatherAt place={place} /> : <NoPlace />;
+}
+
+function WeatherAt({ place }: { place: Place }): ReactElement {
+  const feed = useForecast(place);
+  return (
+    <PlaceScreen feed={feed} skeleton={<WeatherSkeleton place={place} />}>
+      {feed.data && <WeatherCards place={feed.place} forecast={feed.data} />}
+    </PlaceScreen>
+  );
+}

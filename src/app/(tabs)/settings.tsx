@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Page } from '@/components/layout/Page';
+import { AboutSections } from '@/components/settings/AboutSections';
+import { LanguageSection } from '@/components/settings/LanguageSection';
+import { StorageSection } from '@/components/settings/StorageSection';
+import { UnitSection } from '@/components/settings/UnitSection';
+import { frames } from '@/components/ui/frames';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useWords } from '@/lib/hooks/useWords';
+
+export default function SettingsTab(): ReactElement {
+  const { t } = useWords();
+  return (
+    <Page>
+      <ScrollView contentContainerStyle={[frames.stack, styles.content]}>
+        <Text role="heading" size="title" bold>
+          {t('tabs.settings')}
+        </Text>
+        <LanguageSection caption={t('settings.language')} />
+        <UnitSection />
+        <StorageSection />
+        <AboutSections />
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: space.sm, paddingBottom: space.lg },
+});

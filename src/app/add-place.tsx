@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ClosableTitle } from '@/components/layout/ClosableTitle';
+import { Page } from '@/components/layout/Page';
+import { LimitNote } from '@/components/places/LimitNote';
+import { TownList } from '@/components/places/TownList';
+import { WorldResults } from '@/components/places/WorldResults';
+import { frames } from '@/components/ui/frames';
+import { SearchField } from '@/components/ui/SearchField';
+import { Segmented } from '@/components/ui/Segmented';
+import { useWords } from '@/lib/hooks/useWords';
+import type { Place } from '@/lib/places/types';
+import { saveFavourite } from '@/lib/stores/places';
+import { activatePlace } from '@/lib/stores/settings';
+
+const SCOPES = ['uzbekistan', 'world'] as const;
+
+export default function AddPlace(): ReactElement {
+  const { t } = useWords();
+  const { bottom } = useSafeAreaInsets();
+  const [scope, setScope] = useState<(typeof SCOPES)[number]>('uzbekistan');
+  const [query, setQuery] = useState('');
+  const [wasRefused, setRefused] = useState(false);
+  const Results = scope === 'world' ? WorldResults : TownList;
+
+  function pick(place: Place): void {
+    const favourite = saveFavourite(place);
+    setRefused(!favourite);
+    if (!favourite) return;
+    Keyboard.dismiss();
+    activatePlace(favourite.id);
+    router.dismissTo('/');
+  }
+
+  return (
+    <Page>
+      <View style={frames.stack}>
+        <ClosableTitle>{t('places.add')}</ClosableTitle>
+        <Segmented
+          role="tab"
+          label={t('search.scope')}
+          options={SCOPES}
+          labelOf={(option) => t(`search.${option}`)}
+          chosen={scope}
+          onChoose={setScope}
+        />
+        <SearchField
+          label={t(scope === 'world' ? 'search.placeName' : 'search.townName')}
+          value={query}
+          onChange={setQuery}
+        />
+        {wasRefused && <LimitNote />}
+      </View>
+      <View style={[frames.fill, { paddingBottom: bottom }]}>
+        <Results query={query} onPick={pick} />
+      </View>
+    </Page>
+  );
+}

@@ -1,0 +1,53 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { OutOfDate } from '@/components/layout/dataStates';
+import { LastLocationNote } from '@/components/places/locationNotes';
+import { frames } from '@/components/ui/frames';
+import { colors } from '@/constants/theme';
+import type { AirSeries } from '@/lib/air/types';
+import { pastVerdictOf, verdictOf } from '@/lib/air/verdict';
+import { useAfterPaint } from '@/lib/hooks/useAfterPaint';
+import { useAirMoment } from '@/lib/hooks/useAir';
+
+import { AirCredit } from './AirCredit';
+import { AqiCard } from './AqiCard';
+import { ComingDaysCard } from './ComingDaysCard';
+import { airSwatch } from './levelLook';
+import { NextHoursCard } from './NextHoursCard';
+import { PollutantsCard } from './PollutantsCard';
+import { UvCard } from './UvCard';
+
+export function AirCards({ series }: { series: AirSeries }): ReactElement | null {
+  const moment = useAirMoment(series);
+  const isPainted = useAfterPaint();
+  if (!moment) return null;
+
+  const { isOutOfDate } = moment;
+  const verdict = isOutOfDate ? pastVerdictOf(moment) : verdictOf(moment);
+  const tint = airSwatch(verdict.leadingIndex).fill;
+
+  return (
+    <View style={frames.stack}>
+      <LinearGradient colors={[tint, colors.ground]} locations={[0.55, 1]} style={styles.tint} />
+      {isOutOfDate && <OutOfDate lastHour={moment.hour.time} zone={moment.zone} />}
+      <LastLocationNote />
+      <AqiCard verdict={verdict} />
+      <PollutantsCard moment={moment} />
+      {isPainted && (
+        <>
+          <UvCard moment={moment} />
+          {!isOutOfDate && <NextHoursCard moment={moment} />}
+          {!isOutOfDate && <ComingDaysCard moment={moment} />}
+          <AirCredit />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // It starts far enough up to lie behind the header and a pull to refresh.
+  tint: { position: 'absolute', top: -700, left: 0, right: 0, height: 1050, opacity: 0.3 },
+});

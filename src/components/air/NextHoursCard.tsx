@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { bestHours, next24Hours } from '@/lib/air/ahead';
+import type { AirMoment } from '@/lib/air/types';
+import { useToday } from '@/lib/hooks/useClock';
+import { useWords } from '@/lib/hooks/useWords';
+import { localDate, localTimeSpan } from '@/lib/zone';
+
+import { HourBars } from './HourBars';
+import { airLevelName, airSwatch } from './levelLook';
+import { Remark } from './Remark';
+
+export function NextHoursCard({ moment }: { moment: AirMoment }): ReactElement {
+  const { t } = useWords();
+  const { hour, zone } = moment;
+  const today = useToday(zone);
+  const hours = next24Hours(moment);
+  const best = bestHours(hours, zone);
+  const bars = hours.map(({ time, score }) => ({ time, value: score, swatch: airSwatch(score) }));
+
+  return (
+    <Card icon="stats-chart-outline" title={t('air.next24Hours')} aside={t('air.hourlyIndex')}>
+      <HourBars
+        title={t('air.next24Hours')}
+        bars={bars}
+        zone={zone}
+        now={hour.time}
+        height={68}
+        fullAt={100}
+        labelEvery={6}
+      />
+      {best?.kind === 'steady' && <Remark icon="walk-outline">{t('air.steady')}</Remark>}
+      {best && best.kind !== 'steady' && (
+        <Remark icon="walk-outline">
+          {t(`air.${best.kind}`)}{' '}
+          <Text bold>
+            {t(localDate(best.from, zone) === today ? 'air.todayAt' : 'air.tomorrowAt', {
+              hours: localTimeSpan(best, zone),
+            })}
+          </Text>
+          {best.kind === 'leastPolluted' && ` · ${airLevelName(t, best.mean)}`}
+        </Remark>
+      )}
+    </Card>
+  );
+}

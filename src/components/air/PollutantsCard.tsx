@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Grid } from '@/components/ui/Grid';
+import { spoken } from '@/components/ui/Phrase';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useRoom } from '@/components/ui/useRoom';
+import { colors, radius, space } from '@/constants/theme';
+import { tileIndex } from '@/lib/air/indices';
+import { AIR_LEVELS, severity } from '@/lib/air/levels';
+import { POLLUTANTS, type AirMoment, type Pollutant } from '@/lib/air/types';
+import { useWords } from '@/lib/hooks/useWords';
+
+import { painted } from './LevelBadge';
+import { airLevelName, airSwatch } from './levelLook';
+
+const SOLIDS = POLLUTANTS.slice(0, 3);
+const GASES = POLLUTANTS.slice(3);
+
+export function PollutantsCard({ moment }: { moment: AirMoment }): ReactElement {
+  const { t } = useWords();
+  const { isNarrow, isCramped } = useRoom();
+  const gasColumns = isNarrow ? 2 : 4;
+
+  return (
+    <Card icon="flask-outline" title={t('air.pollutants')} aside={t('air.modelEstimate')}>
+      <View style={styles.tiles}>
+        <Grid columns={isCramped ? 1 : 3}>
+          {SOLIDS.map((name) => (
+            <Tile key={name} moment={moment} pollutant={name} isSlim={isNarrow && !isCramped} />
+          ))}
+        </Grid>
+        <Grid columns={isCramped ? 1 : gasColumns}>
+          {GASES.map((name) => (
+            <Tile key={name} moment={moment} pollutant={name} isSlim={!isNarrow} />
+          ))}
+        </Grid>
+      </View>
+    </Card>
+  );
+}
+
+interface TileProps {
+  moment: AirMoment;
+  pollutant: Pollutant;
+  /** Puts the unit under the value. */
+  isSlim: boolean;
+}
+
+function Tile({ moment, pollutant, isSlim }: TileProps): ReactElement {
+  const { t, format } = useWords();
+  const value = moment.hour.concentration[pollutant];
+  const index = tileIndex(moment, pollutant);
+  // A value without an index has no level, which is not the same as having no data.
+  const isUngraded = value !== null && index === null;
+  const label = spoken(
+    t(`pollutants.${pollutant}.title`),
+    value !== null && `${format.concentration(value)} ${t('units.concentration')}`,
+    !isUngraded && airLevelName(t, index),
+  );
+
+  return (
+    <Touchable
+      label={label}
+      onPress={() => router.navigate(`/pollutant/${pollutant}`)}
+      style={styles.tile}
+    >
+      <Text size="small" color="muted">
+        {t(`pollutants.${pollutant}.symbol`)}
+      </Text>
+      <View style={!isSlim && styles.amount}>
+        <Text size={isSlim ? 'lead' : 'heading'} bold color={index === null ? 'muted' : 'text'}>
+          {format.concentration(value)}
+        </Text>
+        <Text size="caption" color="muted">
+          {t('units.concentration')}
+        </Text>
+      </View>
+      <View style={styles.meter}>
+        {AIR_LEVELS.map((level, step) => (
+          <View
+            key={level}
+            style={[
+              styles.step,
+              index !== null && step < severity(index) && painted(airSwatch(index)),
+            ]}
+          />
+        ))}
+      </View>
+      {!isUngraded && (
+        <Text size="caption" color={index === null ? 'muted' : 'text'}>
+          {airLevelName(t, index, 'shortest')}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { gap: space.sm },
+  tile: {
+    flexGrow: 1,
+    paddingVertical: space.sm,
+    paddingLeft: space.sm,
+    borderRadius: radius.tile,
+    backgroundColor: colors.raised,
+  },
+  amount: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
+  meter: { flexDirection: 'row', gap: space.xxs, marginVertical: space.xs, marginRight: space.sm },
+  step: { flex: 1, height: 5, borderRadius: radius.bar, backgroundColor: colors.track },
+});

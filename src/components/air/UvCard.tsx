@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { frames } from '@/components/ui/frames';
+import { Text } from '@/components/ui/Text';
+import { uvDay, uvLevel } from '@/lib/air/uv';
+import type { ShownAirMoment } from '@/lib/hooks/useAir';
+import { useToday } from '@/lib/hooks/useClock';
+import { useWords } from '@/lib/hooks/useWords';
+import { localTime, localTimeSpan } from '@/lib/zone';
+
+import { HourBars } from './HourBars';
+import { LevelBadge } from './LevelBadge';
+import { uvLevelName, uvSwatch } from './levelLook';
+import { Remark } from './Remark';
+
+export function UvCard({ moment }: { moment: ShownAirMoment }): ReactElement {
+  const { t, format } = useWords();
+  const { hour, zone, isOutOfDate } = moment;
+  const today = useToday(zone);
+  const { daylight = [], peak, protection } = isOutOfDate ? {} : uvDay(moment, today);
+  const peakLevel = uvLevel(peak?.uv ?? null);
+  const isFierce = peakLevel === 'veryHigh' || peakLevel === 'extreme';
+  const aside = peak
+    ? t('uv.peak', { value: format.whole(peak.uv), time: localTime(peak.time, zone) })
+    : undefined;
+  const bars = daylight.map(({ time, uv }) => ({ time, value: uv, swatch: uvSwatch(uv) }));
+
+  return (
+    <Card icon="sunny-outline" title={t('uv.title')} aside={aside}>
+      <View style={[frames.spread, styles.reading]}>
+        <Text testID="uv" size="title" bold>
+          {format.whole(hour.uv)}
+        </Text>
+        <LevelBadge swatch={uvSwatch(hour.uv)}>{uvLevelName(t, hour.uv)}</LevelBadge>
+      </View>
+      {bars.length > 0 && (
+        <HourBars
+          title={t('uv.title')}
+          bars={bars}
+          zone={zone}
+          now={hour.time}
+          height={48}
+          fullAt={6}
+          labelEvery={3}
+        />
+      )}
+      {protection === 'notNeeded' && <Remark icon="sunny-outline">{t('uv.notNeeded')}</Remark>}
+      {typeof protection === 'object' && (
+        <Remark icon="sunny-outline">
+          {t('uv.protect')} <Text bold>{localTimeSpan(protection, zone)}</Text>
+          {'\n'}
+          <Text size="small" color="muted">
+            {t(isFierce ? 'uv.stayIn' : 'uv.takeCare')}
+          </Text>
+        </Remark>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  reading: { justifyContent: 'flex-start' },
+});

@@ -1,0 +1,29 @@
+import { useNavigation } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { frames } from '@/components/ui/frames';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useWords } from '@/lib/hooks/useWords';
+
+export function useClose(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    // A double tap must not close the screen beneath as well.
+    if (navigation.isFocused()) navigation.goBack();
+  };
+}
+
+export function ClosableTitle({ children }: { children: string }): ReactElement {
+  const { t } = useWords();
+  const close = useClose();
+  return (
+    <View style={frames.row}>
+      <Text role="heading" size="heading" bold selectable={false} style={frames.fill}>
+        {children}
+      </Text>
+      <IconButton icon="close" filled label={t('common.close')} onPress={close} />
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { spoken } from '@/components/ui/Phrase';
+import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/components/ui/useRoom';
+import { colors, radius } from '@/constants/theme';
+import { useToday } from '@/lib/hooks/useClock';
+import type { Feed } from '@/lib/hooks/useFeed';
+import { useWords } from '@/lib/hooks/useWords';
+import { localDate, localTime, type Zone } from '@/lib/zone';
+
+import { Pill } from './Pill';
+
+interface Props {
+  feed: Feed<{ fetchedAt: number }>;
+  zone: Zone;
+  onRefresh: () => unknown;
+}
+
+/** When the data was fetched, and whether Sabo is offline. A tap refreshes, as a pull does. */
+export function StatusPill({
+  feed: { data, isOffline, isFetching },
+  zone,
+  onRefresh,
+}: Props): ReactElement {
+  const { t, format } = useWords();
+  const { textScale } = useRoom();
+  const today = useToday(zone);
+
+  const stamp = (at: number): string =>
+    localDate(at, zone) === today ? localTime(at, zone) : format.dayAndTime(at, zone);
+  const time = data && stamp(data.fetchedAt);
+  const offline = time ? t('status.offlineSince', { time }) : t('status.offline');
+  const online = time ? t('status.updated', { time }) : t('common.loading');
+
+  return (
+    // With less room than this beside its neighbour, the pill moves to a line of its own.
+    <View style={[styles.slot, { flexBasis: (isOffline && time ? 178 : 112) * textScale }]}>
+      <Pill
+        label={spoken(isOffline ? offline : online, t('status.refresh'))}
+        aria-busy={isFetching}
+        onPress={() => onRefresh()}
+      >
+        {isOffline && <Icon name="cloud-offline-outline" size={16} color="offline" />}
+        {!isOffline && data && <View style={styles.dot} />}
+        <Text size={isOffline ? 'caption' : 'small'} color={isOffline ? 'offline' : 'text'}>
+          {isOffline ? offline : (time ?? online)}
+        </Text>
+        <View aria-hidden style={styles.action}>
+          {isFetching ? (
+            <ActivityIndicator color={colors.text} style={styles.spinner} />
+          ) : (
+            <Icon name="refresh-outline" size={16} />
+          )}
+        </View>
+      </Pill>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
+  dot: { width: 7, height: 7, borderRadius: radius.round, backgroundColor: colors.up },
+  action: { width: 16, alignItems: 'center' },
+  spinner: { transform: [{ scale: 0.75 }] },
+});

@@ -1,0 +1,53 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, space } from '@/constants/theme';
+import { useWords } from '@/lib/hooks/useWords';
+
+const TABS = [
+  { route: 'index', title: 'tabs.weather', icon: 'partly-sunny' },
+  { route: 'air', title: 'tabs.air', icon: 'leaf' },
+  { route: 'rates', title: 'tabs.rates', icon: 'cash' },
+  { route: 'settings', title: 'tabs.settings', icon: 'settings' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useWords();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ route, title, icon }) => {
+        const isOpen = state.routes[state.index]?.name === route;
+        const color = isOpen ? 'accent' : 'muted';
+        return (
+          <Touchable
+            key={route}
+            role="tab"
+            label={t(title)}
+            aria-selected={isOpen}
+            onPress={() => navigation.navigate(route)}
+            style={styles.tab}
+          >
+            <Icon name={isOpen ? icon : `${icon}-outline`} size={24} color={color} />
+            <Text size="fixed" bold={isOpen} centered color={color}>
+              {t(title)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+    backgroundColor: colors.bar,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: space.xxs, paddingVertical: space.sm },
+});

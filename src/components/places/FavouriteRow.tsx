@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { frames } from '@/components/ui/frames';
+import { IconButton } from '@/components/ui/IconButton';
+import { spoken } from '@/components/ui/Phrase';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { ConditionIcon } from '@/components/weather/ConditionIcon';
+import { conditionName } from '@/components/weather/wording';
+import { space } from '@/constants/theme';
+import { useClock } from '@/lib/hooks/useClock';
+import { useSavedForecast } from '@/lib/hooks/useForecast';
+import { useWords } from '@/lib/hooks/useWords';
+import type { Favourite } from '@/lib/places/types';
+import { deleteFavourite, usePlaces } from '@/lib/stores/places';
+import { weatherAt } from '@/lib/weather/outlook';
+
+import { PlaceName } from './PlaceName';
+import { reorder } from './reorder';
+
+interface Props {
+  favourite: Favourite;
+  isActive: boolean;
+}
+
+export function FavouriteRow({
+  favourite,
+  isActive,
+  onSwitch,
+}: Props & { onSwitch: (id: string) => void }): ReactElement {
+  const words = useWords();
+  const { t, format } = words;
+  const forecast = useSavedForecast(favourite);
+  const weather = useClock((now) => forecast && weatherAt(forecast, now));
+  const [name, area] = [format.placeName(favourite), format.placeArea(favourite)];
+  const outside = weather
+    ? [format.temperature(weather.temp), conditionName(words, weather.code)]
+    : [];
+
+  return (
+    <Touchable
+      label={spoken(name, area, ...outside, isActive && t('places.active'))}
+      testID="favourite"
+      onPress={() => onSwitch(favourite.id)}
+      style={[frames.spread, styles.row, styles.inset]}
+    >
+      <PlaceName name={name} detail={area} isActive={isActive} />
+      {weather && (
+        <View style={frames.row}>
+          <ConditionIcon code={weather.code} isDay={weather.isDay} />
+          <Text size="heading" bold tabular style={styles.temperature}>
+            {format.temperature(weather.temp)}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+/** Moving and deleting with no gesture. */
+export function EditableFavouriteRow({ favourite, isActive }: Props): ReactElement {
+  const { t, format } = useWords();
+  const favourites = usePlaces((places) => places.favourites);
+  const { id } = favourite;
+  const position = favourites.findIndex((other) => other.id === id);
+  const name = format.placeName(favourite);
+
+  return (
+    <View style={[frames.spread, styles.row]}>
+      <PlaceName name={name} detail={format.placeArea(favourite)} isActive={isActive} />
+      <View style={styles.buttons}>
+        <IconButton
+          icon="arrow-up"
+          label={t('places.moveUp', { name })}
+          disabled={position === 0}
+          onPress={() => reorder(id, position - 1)}
+        />
+        <IconButton
+          icon="arrow-down"
+          label={t('places.moveDown', { name })}
+          disabled={position === favourites.length - 1}
+          onPress={() => reorder(id, position + 1)}
+        />
+        <IconButton
+          icon="trash-outline"
+          color="down"
+          label={t('places.delete', { name })}
+          onPress={() => deleteFavourite(id)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, minHeight: 64, paddingVertical: space.sm },
+  inset: { paddingRight: space.card },
+  temperature: { minWidth: 44, textAlign: 'right' },
+  buttons: { flexDirection: 'row', marginLeft: 'auto' },
+});

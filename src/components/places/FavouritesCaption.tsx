@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Panel } from '@/components/ui/Card';
+import { frames } from '@/components/ui/frames';
+import { Caption } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { size, space } from '@/constants/theme';
+import { useWords } from '@/lib/hooks/useWords';
+import { MAX_FAVOURITES } from '@/lib/places/favourites';
+
+interface Props {
+  count: number;
+  isEditing: boolean;
+  onToggleEditing: () => void;
+}
+
+export function FavouritesCaption({ count, isEditing, onToggleEditing }: Props): ReactElement {
+  const { t } = useWords();
+  const action = t(isEditing ? 'places.done' : 'places.edit');
+  return (
+    <>
+      <View style={[frames.spread, styles.line]}>
+        <Caption>{t('places.favourites', { saved: count, most: MAX_FAVOURITES })}</Caption>
+        {count > 0 && (
+          <Touchable label={action} onPress={onToggleEditing} style={styles.action}>
+            <Text size="small" color="accent" bold>
+              {action}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      {count === 0 && (
+        <Panel>
+          <Text color="muted" centered>
+            {t('places.noFavourites')}
+          </Text>
+        </Panel>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: size.touch },
+  action: { alignItems: 'flex-end', justifyContent: 'center', paddingHorizontal: space.xs },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { frames } from '@/components/ui/frames';
+import { Icon } from '@/components/ui/Icon';
+import { spoken } from '@/components/ui/Phrase';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useWords } from '@/lib/hooks/useWords';
+import { favouriteAt } from '@/lib/places/favourites';
+import type { Place } from '@/lib/places/types';
+import { usePlaces } from '@/lib/stores/places';
+
+interface Props {
+  place: Place;
+  withArea: boolean;
+  onPick: (place: Place) => void;
+}
+
+/** A town or a search result, starred when it is a favourite already. */
+export function PlaceOption({ place, withArea, onPick }: Props): ReactElement {
+  const { t, format } = useWords();
+  const isSaved = usePlaces(({ favourites }) => favouriteAt(favourites, place) !== undefined);
+  const name = format.placeName(place);
+  const area = withArea && format.placeArea(place);
+
+  return (
+    <Touchable
+      label={spoken(name, area, isSaved && t('places.saved'))}
+      testID="place-option"
+      onPress={() => onPick(place)}
+      style={frames.listRow}
+    >
+      <View style={frames.fill}>
+        <Text>{name}</Text>
+        {area ? (
+          <Text size="small" color="muted">
+            {area}
+          </Text>
+        ) : null}
+      </View>
+      {isSaved && <Icon name="star" color="accent" />}
+    </Touchable>
+  );
+}

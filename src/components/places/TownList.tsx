@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { GroupedList } from '@/components/ui/GroupedList';
+import { Message } from '@/components/ui/Message';
+import { useWords } from '@/lib/hooks/useWords';
+import { filterTowns, placeOfTown, REGION_CODES, TOWNS, townsOf } from '@/lib/places/towns';
+import type { Place } from '@/lib/places/types';
+
+import { PlaceOption } from './PlaceOption';
+
+export function TownList({
+  query,
+  onPick,
+}: {
+  query: string;
+  onPick: (place: Place) => void;
+}): ReactElement {
+  const { t, language } = useWords();
+  const matches = filterTowns(TOWNS, query);
+  const groups = matches
+    ? [{ items: matches }]
+    : REGION_CODES.map((region) => ({
+        caption: t(`regions.${region}`),
+        items: townsOf(region, language),
+      }));
+
+  return (
+    <GroupedList
+      groups={groups}
+      query={query}
+      keyOf={(town) => town.id}
+      renderRow={(town) => (
+        <PlaceOption place={placeOfTown(town)} withArea={matches !== null} onPick={onPick} />
+      )}
+      ListEmptyComponent={
+        <Message icon="search" title={t('common.nothingFound')} text={t('search.noTown')} />
+      }
+    />
+  );
+}

@@ -1,0 +1,8 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+import { moveFavourite } from '@/lib/stores/places';
+
+export function reorder(id: string, to: number): void {
+  moveFavourite(id, to);
+  void impactAsync(ImpactFeedbackStyle.Light);
+}

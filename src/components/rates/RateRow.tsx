@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { frames } from '@/components/ui/frames';
+import { Icon } from '@/components/ui/Icon';
+import { Phrase } from '@/components/ui/Phrase';
+import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/components/ui/useRoom';
+import { colors, radius, space, type ColorName } from '@/constants/theme';
+import { useWords } from '@/lib/hooks/useWords';
+import { NAME_FIELD } from '@/lib/language';
+import { directionOf, flagOf, type Direction } from '@/lib/rates/list';
+import type { Rate } from '@/lib/rates/types';
+
+const CHANGE_COLORS: Record<Direction, ColorName> = {
+  rose: 'up',
+  fell: 'down',
+  unchanged: 'muted',
+  unknown: 'muted',
+};
+
+export function RateRow({ rate }: { rate: Rate }): ReactElement {
+  const { t, format, language } = useWords();
+  const { isCramped } = useRoom();
+  const units = `${rate.nominal} ${rate.code}`;
+  const name = rate[NAME_FIELD[language]];
+  const direction = directionOf(rate);
+  const flag = flagOf(rate.code);
+  const change = t(`rates.${direction}`, {
+    amount: format.money(rate.diff && Math.abs(rate.diff)),
+  });
+
+  return (
+    <Phrase
+      says={[units, name, `${format.money(rate.rate)} ${t('units.money')}`, change]}
+      testID="rate"
+      style={[frames.listRow, styles.row]}
+    >
+      {!isCramped && (
+        <View aria-hidden style={styles.flag}>
+          {flag ? (
+            <Text size="heading" maxFontSizeMultiplier={1}>
+              {flag}
+            </Text>
+          ) : (
+            <Icon name="earth-outline" size={22} color="muted" />
+          )}
+        </View>
+      )}
+      <View style={frames.fill}>
+        <View style={frames.spread}>
+          <Text bold>{units}</Text>
+          <Text bold tabular>
+            {format.money(rate.rate)}{' '}
+            <Text size="caption" color="muted">
+              {t('units.money')}
+            </Text>
+          </Text>
+        </View>
+        <View style={isCramped ? frames.spread : styles.line}>
+          <Text size="small" color="muted">
+            {name}
+          </Text>
+          <Text size="small" color={CHANGE_COLORS[direction]} tabular style={styles.change}>
+            {format.change(rate.diff, 2)}
+          </Text>
+        </View>
+      </View>
+    </Phrase>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.edge },
+  flag: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.raised,
+  },
+  line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+  change: { flexShrink: 0 },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FadeIn } from '@/components/ui/motion';
+import { useRoom } from '@/components/ui/useRoom';
+import { skies } from '@/constants/skies';
+import { space } from '@/constants/theme';
+import type { Sky } from '@/lib/weather/sky';
+
+import { Picture } from './Picture';
+import { GROUND, HEIGHT, WIDTH } from './shapes';
+
+interface Props {
+  sky: Sky;
+  isAbroad?: boolean;
+  /** White text, which stands in the sky. */
+  children?: ReactNode;
+}
+
+// Below this line of the drawing, the sky is too light for white text.
+const TEXT_FLOOR = 250;
+
+/** The sky reaches up behind the header, and the ground down behind whatever follows. */
+export function Scene({ sky, isAbroad = false, children }: Props): ReactElement {
+  const { width, isCramped } = useRoom();
+  const zoom = width / WIDTH;
+  const palette = skies[sky];
+  const backdrop = {
+    backgroundColor: palette.sky[0],
+    bottom: Math.round((GROUND - HEIGHT) * zoom) - space.xs,
+  };
+
+  return (
+    <View style={{ paddingBottom: Math.round((GROUND - TEXT_FLOOR) * zoom) - space.xs }}>
+      <FadeIn key={sky} aria-hidden style={[styles.backdrop, backdrop]}>
+        {/* Enlarged text would run into the sun and the clouds. */}
+        <Picture palette={palette} width={width} isAbroad={isAbroad} isSkyBare={isCramped} />
+      </FadeIn>
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Far enough up to fill a pull to refresh as well.
+  backdrop: { position: 'absolute', top: -700, left: 0, right: 0, justifyContent: 'flex-end' },
+  content: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minHeight: 156,
+    paddingHorizontal: space.edge,
+  },
+});

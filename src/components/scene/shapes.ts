@@ -1,0 +1,32 @@
+/** The drawing's own units. */
+export const WIDTH = 390;
+export const HEIGHT = 420;
+export const GROUND = 372;
+
+export function box(x: number, half: number, top: number, bottom: number = GROUND): string {
+  return `M${x - half} ${top}H${x + half}V${bottom}H${x - half}Z`;
+}
+
+export function arch(x: number, half: number, top: number, bottom: number = GROUND): string {
+  const [left, right, shoulder, spring] = [
+    x - half,
+    x + half,
+    top + half * 0.48,
+    top + half * 1.24,
+  ];
+  return `M${left} ${bottom}V${spring}Q${left} ${shoulder} ${x} ${top}Q${right} ${shoulder} ${right} ${spring}V${bottom}Z`;
+}
+
+export function poplar(x: number, height: number): string {
+  const [top, waist, foot] = [GROUND - height, GROUND - height * 0.6, GROUND - 6];
+  return `M${x} ${top}C${x + 8} ${waist} ${x + 7} ${foot} ${x} ${GROUND}C${x - 7} ${foot} ${x - 8} ${waist} ${x} ${top}Z`;
+}
+
+/** One path with a mark at many spots of the sky: irregular, yet the same at every launch. */
+export function scatter(count: number, depth: number, mark: string, seed: number = 0): string {
+  const noise = (input: number): number => Math.abs(Math.sin(input * 12.9898) * 43758.5453) % 1;
+  return Array.from({ length: count }, (_, spot) => {
+    const x = ((spot + noise(spot + seed)) / count) * WIDTH;
+    return `M${Math.round(x)} ${Math.round(noise(spot + seed + 0.5) * depth)}${mark}`;
+  }).join('');
+}

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/theme';
+
+import { frames } from './frames';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  aside?: string;
+  /** Lets the content reach the card's edges. */
+  flush?: boolean;
+  children: ReactNode;
+}
+
+export function Card({ icon, title, aside, flush, children }: Props): ReactElement {
+  return (
+    <View role="region" aria-label={title} style={frames.card}>
+      <View style={[frames.spread, styles.header]}>
+        <View style={[frames.row, styles.title]}>
+          <Icon name={icon} color="accent" />
+          <Text role="heading" bold>
+            {title}
+          </Text>
+        </View>
+        {aside ? (
+          <Text size="small" color="muted">
+            {aside}
+          </Text>
+        ) : null}
+      </View>
+      <View style={!flush && styles.body}>{children}</View>
+    </View>
+  );
+}
+
+/** A card with no title. */
+export function Panel({ children }: { children: ReactNode }): ReactElement {
+  return <View style={[frames.card, styles.body, styles.untitled]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.card, paddingTop: space.edge, paddingBottom: space.gap },
+  title: { flexShrink: 1 },
+  body: { gap: space.gap, paddingHorizontal: space.card, paddingBottom: space.edge },
+  untitled: { paddingTop: space.card },
+});

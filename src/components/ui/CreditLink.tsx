@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+
+import { useWords } from '@/lib/hooks/useWords';
+import { CREDIT_LINKS, type Credited } from '@/lib/sources/credits';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function openCredit(source: Credited): void {
+  void Linking.openURL(CREDIT_LINKS[source]);
+}
+
+export function CreditLink({
+  source,
+  wording,
+}: {
+  source: Credited;
+  wording?: string;
+}): ReactElement {
+  const { t } = useWords();
+  const label = wording ?? t(`credits.${source}.name`);
+  return (
+    <Touchable role="link" label={label} onPress={() => openCredit(source)} style={styles.link}>
+      <Text size="caption" color="muted" centered style={styles.underlined}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { justifyContent: 'center', maxWidth: '100%' },
+  underlined: { textDecorationLine: 'underline' },
+});

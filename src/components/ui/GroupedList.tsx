@@ -1,0 +1,96 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radius, space } from '@/constants/theme';
+
+import { frames } from './frames';
+import { Caption } from './Section';
+
+export interface Group<T> {
+  caption?: string;
+  items: T[];
+}
+
+type Cell<T> = { key: string } & (
+  { caption: string } | { item: T; isFirst: boolean; isLast: boolean }
+);
+
+interface Props<T> extends Pick<
+  FlashListProps<T>,
+  'ListEmptyComponent' | 'ListFooterComponent' | 'refreshControl'
+> {
+  groups: Group<T>[];
+  keyOf: (item: T) => string;
+  renderRow: (item: T) => ReactElement;
+  /** The filter's text. A new one starts from the top, where its best match is. */
+  query: string;
+}
+
+function cellsOf<T>({ caption, items }: Group<T>, keyOf: (item: T) => string): Cell<T>[] {
+  const rows = items.map((item, position) => ({
+    key: keyOf(item),
+    item,
+    isFirst: position === 0,
+    isLast: position === items.length - 1,
+  }));
+  return caption ? [{ key: caption, caption }, ...rows] : rows;
+}
+
+/** A long list that looks like a stack of sections, but draws only the rows in view. */
+export function GroupedList<T>({
+  groups,
+  keyOf,
+  renderRow,
+  query,
+  ...rest
+}: Props<T>): ReactElement {
+  const list = useRef<FlashListRef<Cell<T>>>(null);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  const renderCell = ({ item: cell }: { item: Cell<T> }): ReactElement =>
+    'caption' in cell ? (
+      <View style={frames.stack}>
+        <Caption>{cell.caption}</Caption>
+      </View>
+    ) : (
+      <View style={[styles.cell, cell.isFirst && styles.first, cell.isLast && styles.last]}>
+        {!cell.isFirst && <View style={frames.divider} />}
+        {renderRow(cell.item)}
+      </View>
+    );
+
+  return (
+    <FlashList
+      ref={list}
+      data={groups.flatMap((group) => cellsOf(group, keyOf))}
+      keyExtractor={(cell) => cell.key}
+      getItemType={(cell) => ('caption' in cell ? 'caption' : 'row')}
+      renderItem={renderCell}
+      // It would hold on to a row that the filter has moved.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    marginHorizontal: space.edge,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: {
+    marginBottom: space.gap,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+});

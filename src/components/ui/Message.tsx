@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { useRoom } from './useRoom';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  text: string;
+  /** The buttons that lead on. */
+  children?: ReactNode;
+}
+
+/** Stands in the place of content that is not there. */
+export function Message({ icon, title, text, children }: Props): ReactElement {
+  const { isCramped } = useRoom();
+  return (
+    <View style={styles.message}>
+      <View role="status" aria-live="polite" style={styles.words}>
+        <Icon name={icon} size={44} color="accent" />
+        <Text size="heading" bold centered style={!isCramped && styles.title}>
+          {title}
+        </Text>
+        <Text color="muted" centered>
+          {text}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { gap: space.gap, paddingHorizontal: space.edge, paddingVertical: space.lg },
+  title: { paddingHorizontal: space.xl },
+  words: {
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: space.sm,
+    maxWidth: 296,
+    paddingBottom: space.sm,
+  },
+});

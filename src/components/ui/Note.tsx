@@ -1,0 +1,55 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { colors, space, type ColorName } from '@/constants/theme';
+
+import { frames } from './frames';
+import { Icon, type IconName } from './Icon';
+import { spoken } from './Phrase';
+import { Text } from './Text';
+import { useRoom } from './useRoom';
+
+interface Props {
+  text: string;
+  title?: string;
+  icon?: IconName;
+  color?: ColorName;
+  /** The buttons that lead on. */
+  children?: ReactNode;
+}
+
+/** A remark beside the content: a refusal, a warning or a confirmation. */
+export function Note({
+  text,
+  title,
+  icon = 'alert-circle-outline',
+  color = 'offline',
+  children,
+}: Props): ReactElement {
+  const { isCramped } = useRoom();
+  // Phones do not announce an alert by its role, as browsers do.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(spoken(title, text));
+  }, [title, text]);
+
+  return (
+    <View style={[frames.card, styles.note]}>
+      <View role="alert" style={frames.row}>
+        {!isCramped && <Icon name={icon} size={22} color={color} />}
+        <View style={frames.fill}>
+          {title ? (
+            <Text bold color={color}>
+              {title}
+            </Text>
+          ) : null}
+          <Text size="small">{text}</Text>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { gap: space.gap, padding: space.gap, borderColor: colors.glassEdge },
+});

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+type Part = string | false | null | undefined;
+
+export function spoken(...parts: Part[]): string {
+  return parts.filter(Boolean).join(', ');
+}
+
+/** A group of figures that a screen reader says as one phrase. */
+export function Phrase({ says, ...rest }: ViewProps & { says: Part[] }): ReactElement {
+  return <View accessible role="group" aria-label={spoken(...says)} {...rest} />;
+}

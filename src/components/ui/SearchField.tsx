@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { colors, radius, size, space } from '@/constants/theme';
+import { browserTextScale, fonts, typeScale } from '@/constants/typography';
+import { useWords } from '@/lib/hooks/useWords';
+
+import { frames } from './frames';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface Props {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: Props): ReactElement {
+  const { t } = useWords();
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <View style={[frames.row, styles.field, isFocused && styles.focused]}>
+      <Icon name="search" color="muted" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        keyboardAppearance="dark"
+        placeholderTextColor={colors.muted}
+        selectionColor={colors.accent}
+        maxFontSizeMultiplier={typeScale.body.maxScale}
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          color="muted"
+          label={t('common.clearText')}
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    paddingLeft: space.edge,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.raised,
+    backgroundColor: colors.raised,
+  },
+  focused: { borderColor: colors.accent },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    fontFamily: fonts.regular,
+    fontSize: typeScale.body.size * browserTextScale,
+    color: colors.text,
+    // The field's own border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
+
+import { colors, radius, space } from '@/constants/theme';
+import { useWords } from '@/lib/hooks/useWords';
+
+import { frames } from './frames';
+
+export function Bone({ width, height }: { width: DimensionValue; height: number }): ReactElement {
+  return <View style={[styles.bone, { width, height }]} />;
+}
+
+/** Empty cards, as tall as the ones that are loading. */
+export function SkeletonCards({
+  label,
+  heights,
+}: {
+  label?: string;
+  heights: number[];
+}): ReactElement {
+  const { t } = useWords();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label ?? t('common.loading')}
+      style={frames.stack}
+    >
+      {heights.map((height, position) => (
+        <View key={position} style={[frames.card, styles.card, { height }]}>
+          <Bone width="42%" height={14} />
+          <View style={styles.content} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bone: { borderRadius: radius.tile, backgroundColor: colors.track },
+  card: { gap: space.sm, padding: space.card },
+  content: { flex: 1, borderRadius: radius.tile, backgroundColor: colors.raised },
+});

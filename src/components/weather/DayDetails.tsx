@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { frames } from '@/components/ui/frames';
+import { FadeIn } from '@/components/ui/motion';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useWords } from '@/lib/hooks/useWords';
+import { MISSING } from '@/lib/i18n/formats';
+import type { Forecast, WeatherDay } from '@/lib/weather/types';
+import { hoursOn, localTime } from '@/lib/zone';
+
+import { HourStrip } from './HourStrip';
+import { conditionName, highAndLow } from './wording';
+
+const MORNING = 7;
+
+export function DayDetails({
+  forecast: { hours, zone },
+  day,
+}: {
+  forecast: Forecast;
+  day: WeatherDay;
+}): ReactElement {
+  const words = useWords();
+  const sunTimes = (['sunrise', 'sunset'] as const).map((event) => {
+    const time = day[event];
+    return `${words.t(`weather.${event}`)} ${time === null ? MISSING : localTime(time, zone)}`;
+  });
+
+  return (
+    <FadeIn testID="day-details">
+      <View style={styles.summary}>
+        <View style={frames.spread}>
+          <Text bold>{conditionName(words, day.code)}</Text>
+          <Text size="small">{highAndLow(words, day).join(' · ')}</Text>
+        </View>
+        <Text size="small" color="muted">
+          {sunTimes.join(' · ')}
+        </Text>
+      </View>
+      <HourStrip hours={hoursOn(day.date, hours, zone)} zone={zone} openAt={MORNING} />
+    </FadeIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.xxs, paddingHorizontal: space.card, paddingBottom: space.gap },
+});

@@ -1,0 +1,131 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { airLevelName, airSwatch, uvLevelName, uvSwatch } from '@/components/air/levelLook';
+import { spoken } from '@/components/ui/Phrase';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useRoom } from '@/components/ui/useRoom';
+import { colors, radius, space, swatches, type Swatch } from '@/constants/theme';
+import { verdictOf } from '@/lib/air/verdict';
+import { useAir, useAirMoment } from '@/lib/hooks/useAir';
+import { useToday } from '@/lib/hooks/useClock';
+import { useRates } from '@/lib/hooks/useRates';
+import { useWords } from '@/lib/hooks/useWords';
+import { isSamePlace } from '@/lib/places/coordinates';
+import type { Place } from '@/lib/places/types';
+import { TASHKENT } from '@/lib/zone';
+
+/** The other tabs at a glance. */
+export function Figures({ place }: { place: Place }): ReactElement {
+  const { isCramped } = useRoom();
+  return (
+    <View style={[styles.figures, !isCramped && styles.sideBySide]}>
+      <AirFigures place={place} />
+      <DollarFigure />
+    </View>
+  );
+}
+
+function AirFigures({ place }: { place: Place }): ReactElement {
+  const { t, format } = useWords();
+  const air = useAir(place);
+  // Neither a neighbour's air nor an old hour's may pass for this place's, now.
+  const moment = useAirMoment(isSamePlace(air.place, place) ? air.data : undefined);
+  const now = moment?.isOutOfDate ? undefined : moment;
+  const verdict = now && verdictOf(now);
+  const aqi = verdict?.aqi ?? null;
+  const uv = now?.hour.uv ?? null;
+
+  return (
+    <>
+      <Figure
+        leadsTo="/air"
+        value={t('air.figure', { value: format.whole(aqi) })}
+        caption={verdict?.trend === 'worse' ? t('air.worse') : airLevelName(t, aqi, 'short')}
+        swatch={airSwatch(verdict?.leadingIndex ?? null)}
+      />
+      <Figure
+        leadsTo="/air"
+        value={t('uv.figure', { value: format.whole(uv) })}
+        caption={uvLevelName(t, uv)}
+        swatch={uvSwatch(uv)}
+        hasLongWords
+      />
+    </>
+  );
+}
+
+function DollarFigure(): ReactElement {
+  const { t, format } = useWords();
+  const { data } = useRates();
+  const today = useToday(TASHKENT);
+  const dollar = data?.rows.find(({ code }) => code === 'USD');
+
+  return (
+    <Figure
+      leadsTo="/rates"
+      value={format.money(dollar && dollar.rate / dollar.nominal)}
+      caption={t('rates.perDollar')}
+      date={data && data.rateDate !== today ? format.day(data.rateDate) : undefined}
+      swatch={dollar ? swatches.accent : swatches.grey}
+    />
+  );
+}
+
+interface FigureProps {
+  leadsTo: '/air' | '/rates';
+  value: string;
+  caption: string;
+  date?: string;
+  swatch: Swatch;
+  hasLongWords?: boolean;
+}
+
+function Figure({
+  leadsTo,
+  value,
+  caption,
+  date,
+  swatch: { fill, outline },
+  hasLongWords,
+}: FigureProps): ReactElement {
+  const { isNarrow, isCramped, textScale } = useRoom();
+  const edge = {
+    borderTopColor: fill,
+    boxShadow: outline === fill ? undefined : `0 -1px 0 ${outline}`,
+  };
+  return (
+    <Touchable
+      label={spoken(value, caption, date)}
+      onPress={() => router.navigate(leadsTo)}
+      style={[
+        styles.figure,
+        !isCramped && styles.share,
+        edge,
+        hasLongWords && { minWidth: 104 * textScale },
+      ]}
+    >
+      <Text size={isNarrow ? 'body' : 'lead'} bold centered>
+        {value}
+      </Text>
+      <Text size="caption" color="muted" centered>
+        {date ? `${caption}\n${date}` : caption}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { gap: space.sm },
+  sideBySide: { flexDirection: 'row' },
+  figure: {
+    paddingVertical: space.sm,
+    paddingHorizontal: space.xxs,
+    borderTopWidth: 2,
+    borderRadius: radius.tile,
+    backgroundColor: colors.card,
+  },
+  share: { flex: 1 },
+});

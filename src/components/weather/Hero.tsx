@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Scene } from '@/components/scene/Scene';
+import { frames } from '@/components/ui/frames';
+import { Phrase } from '@/components/ui/Phrase';
+import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/components/ui/useRoom';
+import { space } from '@/constants/theme';
+import { fonts } from '@/constants/typography';
+import { useClock } from '@/lib/hooks/useClock';
+import { useWords } from '@/lib/hooks/useWords';
+import { isAbroad } from '@/lib/places/towns';
+import type { Place } from '@/lib/places/types';
+import { skyAt } from '@/lib/weather/sky';
+import type { Forecast, Weather, WeatherDay } from '@/lib/weather/types';
+
+import { ConditionIcon } from './ConditionIcon';
+import { conditionName, highAndLow } from './wording';
+
+interface Props {
+  place: Place;
+  forecast: Forecast;
+  weather: Weather;
+  day?: WeatherDay;
+}
+
+export function Hero({ place, forecast, weather, day }: Props): ReactElement {
+  const words = useWords();
+  const { isCramped } = useRoom();
+  const sky = useClock((now) => skyAt(forecast, now));
+  const temperature = words.format.temperature(weather.temp);
+  const condition = conditionName(words, weather.code);
+  const extremes = day ? highAndLow(words, day) : [];
+
+  return (
+    <Scene sky={sky} isAbroad={isAbroad(place, forecast.zone)}>
+      <Phrase says={[temperature, condition, ...extremes]} style={styles.hero}>
+        <Text testID="temperature" size="temperature" color="white" style={styles.temperature}>
+          {temperature}
+        </Text>
+        <View style={[frames.row, styles.condition]}>
+          <ConditionIcon code={weather.code} isDay={weather.isDay} />
+          <Text size="heading" color="white" bold centered>
+            {condition}
+          </Text>
+        </View>
+        <Text color="white" centered>
+          {extremes.join(isCramped ? '\n' : ' · ')}
+        </Text>
+      </Phrase>
+    </Scene>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', alignSelf: 'stretch', gap: space.xxs },
+  // The padding balances the degree sign, so that the digits look centred.
+  temperature: { fontFamily: fonts.thin, paddingLeft: space.lg, letterSpacing: -3 },
+  condition: { maxWidth: '100%' },
+});

@@ -1,0 +1,93 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useRoom } from '@/components/ui/useRoom';
+import { space } from '@/constants/theme';
+import { useAfterPaint } from '@/lib/hooks/useAfterPaint';
+import { useWords } from '@/lib/hooks/useWords';
+import { rangeOf, shareOf, type Measure } from '@/lib/numbers';
+import type { WeatherHour } from '@/lib/weather/types';
+import { localTime, type Zone } from '@/lib/zone';
+
+import { CURVE_RISE, HourCell } from './HourCell';
+import { TemperatureCurve } from './TemperatureCurve';
+
+interface Props {
+  hours: WeatherHour[];
+  zone: Zone;
+  startsNow?: boolean;
+  /** The position of the hour to open at. */
+  openAt?: number;
+  /** What follows the last hour. */
+  children?: ReactNode;
+}
+
+const CELL_WIDTH = 54;
+
+// A smaller change must not look like a steep one.
+const DEGREES_FOR_FULL_RISE = 5;
+
+function liftsOf(hours: WeatherHour[]): Measure[] {
+  const { min = 0, max = 0 } = rangeOf(hours.map(({ temp }) => temp)) ?? {};
+  const scale = { min, max: Math.max(max, min + DEGREES_FOR_FULL_RISE) };
+  return hours.map(({ temp }) =>
+    temp === null ? null : Math.round(shareOf(temp, scale) * CURVE_RISE),
+  );
+}
+
+export function HourStrip({
+  hours,
+  zone,
+  startsNow = false,
+  openAt = 0,
+  children,
+}: Props): ReactElement {
+  const { t } = useWords();
+  const { width, textScale } = useRoom();
+  const strip = useRef<ScrollView>(null);
+  const isPainted = useAfterPaint();
+
+  const cellWidth = Math.round(CELL_WIDTH * textScale);
+  const lifts = liftsOf(hours);
+  // The hours out of view wait for the second frame.
+  const isDrawn = (cell: number): boolean =>
+    isPainted || (cell >= openAt && cell < openAt + width / cellWidth);
+
+  return (
+    <ScrollView
+      ref={strip}
+      horizontal
+      tabIndex={0}
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() =>
+        strip.current?.scrollTo({ x: openAt * cellWidth, animated: false })
+      }
+      contentContainerStyle={styles.content}
+    >
+      <View style={styles.cells}>
+        <TemperatureCurve lifts={lifts} cellWidth={cellWidth} />
+        {hours.map((hour, cell) => {
+          if (!isDrawn(cell)) return <View key={cell} style={{ width: cellWidth }} />;
+          const isNow = startsNow && cell === 0;
+          const title = isNow ? t('common.now') : localTime(hour.time, zone);
+          return (
+            <HourCell
+              key={cell}
+              hour={hour}
+              title={title}
+              isNow={isNow}
+              width={cellWidth}
+              lift={lifts[cell] ?? 0}
+            />
+          );
+        })}
+      </View>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: space.sm, paddingBottom: space.edge },
+  cells: { flexDirection: 'row' },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { OutOfDate } from '@/components/layout/dataStates';
+import { LastLocationNote } from '@/components/places/locationNotes';
+import { CreditLink } from '@/components/ui/CreditLink';
+import { frames } from '@/components/ui/frames';
+import { useAfterPaint } from '@/lib/hooks/useAfterPaint';
+import { useClock } from '@/lib/hooks/useClock';
+import { useWords } from '@/lib/hooks/useWords';
+import type { Place } from '@/lib/places/types';
+import { dayOn, hourAt, lastStoredHour, weatherAt } from '@/lib/weather/outlook';
+import type { Forecast } from '@/lib/weather/types';
+import { localDate } from '@/lib/zone';
+
+import { Figures } from './Figures';
+import { Hero } from './Hero';
+import { HourlyCard } from './HourlyCard';
+import { LastYearCard } from './LastYearCard';
+import { OutlookCard } from './OutlookCard';
+import { Readings } from './Readings';
+
+export function WeatherCards({
+  place,
+  forecast,
+}: {
+  place: Place;
+  forecast: Forecast;
+}): ReactElement | null {
+  const { t } = useWords();
+  const currentHour = useClock((now) => hourAt(forecast, now));
+  const currentWeather = useClock((now) => weatherAt(forecast, now));
+  const isPainted = useAfterPaint();
+
+  const hour = currentHour ?? lastStoredHour(forecast);
+  if (!hour) return null;
+  const weather = currentWeather ?? hour;
+  const date = localDate(hour.time, forecast.zone);
+  const day = dayOn(forecast, date);
+
+  return (
+    <>
+      <Hero place={place} forecast={forecast} weather={weather} day={day} />
+      <View style={frames.stack}>
+        {!currentHour && <OutOfDate lastHour={hour.time} zone={forecast.zone} />}
+        <Readings weather={weather} />
+        <LastLocationNote />
+        {currentHour && <HourlyCard forecast={forecast} hour={hour} weather={weather} />}
+        {isPainted && (
+          <>
+            <Figures place={place} />
+            {currentHour && day && <LastYearCard place={place} today={day} />}
+            {currentHour && <OutlookCard forecast={forecast} today={date} />}
+            <CreditLink source="openMeteo" wording={t('weather.credit')} />
+          </>
+        )}
+      </View>
+    </>
+  );
+}

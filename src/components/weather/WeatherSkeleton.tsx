@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Scene } from '@/components/scene/Scene';
+import { frames } from '@/components/ui/frames';
+import { Grid } from '@/components/ui/Grid';
+import { Bone, SkeletonCards } from '@/components/ui/Skeleton';
+import { space } from '@/constants/theme';
+import { isAbroad } from '@/lib/places/towns';
+import type { Place } from '@/lib/places/types';
+import { NEUTRAL_SKY } from '@/lib/weather/sky';
+
+export function WeatherSkeleton({ place }: { place: Place }): ReactElement {
+  return (
+    <>
+      <Scene sky={NEUTRAL_SKY} isAbroad={isAbroad(place)}>
+        <View style={styles.hero}>
+          <Bone width={132} height={80} />
+          <Bone width={104} height={22} />
+          <Bone width={148} height={14} />
+        </View>
+      </Scene>
+      <View style={frames.stack}>
+        <Grid columns={3}>
+          {[0, 1, 2].map((chip) => (
+            <Bone key={chip} width="100%" height={54} />
+          ))}
+        </Grid>
+      </View>
+      <SkeletonCards heights={[186, 56, 82, 786]} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: space.edge },
+});
