@@ -23,7 +23,7 @@ const UPWARD_IMPORTS = LAYERS.slice(1).map((target, above) => ({
   from: LAYERS.slice(0, above + 1).flat(),
 }));
 
-const TESTS = ['**/*.test.ts', 'test/**'];
+const CHECKS = ['**/*.test.ts', 'test/**', 'bench/**'];
 
 module.exports = defineConfig([
   globalIgnores(['dist', '**/.cache', '**/.expo', '**/expo-env.d.ts']),
@@ -43,7 +43,7 @@ module.exports = defineConfig([
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx,mts}'],
-    ignores: TESTS,
+    ignores: CHECKS,
     plugins: { '@typescript-eslint': require('@typescript-eslint/eslint-plugin') },
     languageOptions: { parser: require('@typescript-eslint/parser') },
     rules: {
@@ -54,7 +54,7 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**'],
-    ignores: TESTS,
+    ignores: CHECKS,
     rules: { 'import/no-restricted-paths': ['error', { zones: UPWARD_IMPORTS }] },
   },
   {

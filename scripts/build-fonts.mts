@@ -1,4 +1,5 @@
 // Cuts Inter and Ionicons down to what Sabo shows: npx tsx scripts/build-fonts.mts
+import type { Buffer } from 'node:buffer';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 

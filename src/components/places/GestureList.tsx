@@ -41,7 +41,7 @@ export default function GestureList({
     <Swipeable overshootRight={false} renderRightActions={() => <DeleteAction id={item.id} />}>
       <View style={listStyles.row}>
         <Sortable.Handle style={styles.handle}>
-          <Grip />
+          <Grip testID="grip" />
         </Sortable.Handle>
         {renderRow(item)}
       </View>

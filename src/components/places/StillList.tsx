@@ -13,9 +13,9 @@ export interface FavouriteListProps {
   renderRow: (favourite: Favourite) => ReactElement;
 }
 
-export function Grip(): ReactElement {
+export function Grip({ testID }: { testID?: string }): ReactElement {
   return (
-    <View style={listStyles.grip}>
+    <View testID={testID} style={listStyles.grip}>
       <Icon name="reorder-two-outline" size={20} color="muted" />
     </View>
   );

@@ -1,19 +1,16 @@
-import { fetchAir } from './air';
 import { watchConnection } from './connection';
-import { fetchForecast } from './forecast';
 import { locate } from './location';
-import { fetchPastDay } from './pastDay';
-import { searchPlaces } from './placeSearch';
-import { fetchRates } from './rates';
 import type { Sources } from './types';
 
-/** Each adapter is named inside a function, so that its module runs on first use, not at launch. */
+// The first frame shows saved data, so the HTTP client loads only with the first request.
+const requests = (): Promise<typeof import('./requests')> => import('./requests');
+
 export const liveSources: Sources = {
-  forecast: (...request) => fetchForecast(...request),
-  pastDay: (...request) => fetchPastDay(...request),
-  air: (...request) => fetchAir(...request),
-  searchPlaces: (...request) => searchPlaces(...request),
-  rates: () => fetchRates(),
-  locate: (options) => locate(options),
+  forecast: async (...asked) => (await requests()).fetchForecast(...asked),
+  pastDay: async (...asked) => (await requests()).fetchPastDay(...asked),
+  air: async (...asked) => (await requests()).fetchAir(...asked),
+  searchPlaces: async (...asked) => (await requests()).searchPlaces(...asked),
+  rates: async () => (await requests()).fetchRates(),
+  locate,
   watchConnection,
 };
