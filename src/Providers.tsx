@@ -7,11 +7,13 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { TroubleScreen } from '@/components/layout/TroubleScreen';
 import { frames } from '@/components/ui/frames';
+import { RoomProvider } from '@/components/ui/useRoom';
 import { colors } from '@/constants/theme';
 import { fontFiles } from '@/constants/typography';
 import { useAfterPaint } from '@/lib/hooks/useAfterPaint';
 import { useLaunch } from '@/lib/hooks/useLaunch';
 import { SourcesContext } from '@/lib/hooks/useSources';
+import { WordsProvider } from '@/lib/hooks/useWords';
 import { createQueryClient } from '@/lib/queries/client';
 import type { Sources } from '@/lib/sources/types';
 
@@ -29,7 +31,9 @@ export function Providers({
         <StatusBar style="light" />
         <View style={styles.ground}>
           <View style={[frames.fill, frames.column]}>
-            <OnceLaunched>{children}</OnceLaunched>
+            <RoomProvider>
+              <OnceLaunched>{children}</OnceLaunched>
+            </RoomProvider>
           </View>
         </View>
       </QueryClientProvider>
@@ -51,8 +55,13 @@ function OnceLaunched({ children }: { children: ReactNode }): ReactElement | nul
   }, [isPainted]);
 
   if (!isReady) return null;
-  if (status === 'error') return <TroubleScreen onRetry={retry} />;
-  return <IsRestoringProvider value={!isFullyRestored}>{children}</IsRestoringProvider>;
+  return (
+    <WordsProvider>
+      <IsRestoringProvider value={!isFullyRestored}>
+        {status === 'error' ? <TroubleScreen onRetry={retry} /> : children}
+      </IsRestoringProvider>
+    </WordsProvider>
+  );
 }
 
 const styles = StyleSheet.create({

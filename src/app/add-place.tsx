@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,17 +23,18 @@ export default function AddPlace(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('uzbekistan');
   const [query, setQuery] = useState('');
+  const listQuery = useDeferredValue(query);
   const [wasRefused, setRefused] = useState(false);
   const Results = scope === 'world' ? WorldResults : TownList;
 
-  function pick(place: Place): void {
+  const pick = useCallback((place: Place) => {
     const favourite = saveFavourite(place);
     setRefused(!favourite);
     if (!favourite) return;
     Keyboard.dismiss();
     activatePlace(favourite.id);
     router.dismissTo('/');
-  }
+  }, []);
 
   return (
     <Page>
@@ -55,7 +56,7 @@ export default function AddPlace(): ReactElement {
         {wasRefused && <LimitNote />}
       </View>
       <View style={[frames.fill, { paddingBottom: bottom }]}>
-        <Results query={query} onPick={pick} />
+        <Results query={listQuery} onPick={pick} />
       </View>
     </Page>
   );

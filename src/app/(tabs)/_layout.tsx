@@ -1,10 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { Activity, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 
 import { SaveWarning } from '@/components/layout/SaveWarning';
 import { TabBar } from '@/components/layout/TabBar';
+import { TabPage } from '@/components/layout/TabPage';
 import { Welcome } from '@/components/places/Welcome';
 import { frames } from '@/components/ui/frames';
 import { useSilentFix } from '@/lib/hooks/useLocation';
@@ -12,28 +13,41 @@ import { useSettings } from '@/lib/stores/settings';
 
 export default function Home(): ReactElement {
   const onboarded = useSettings((settings) => settings.onboarded);
-  // In a browser, this keeps the keyboard's focus out of what a sheet covers.
-  const whileCovered = { inert: !useIsFocused() };
-  useSilentFix();
-
   return (
-    <View style={frames.fill} {...whileCovered}>
+    <InertUnderSheets>
       {onboarded ? <FourTabs /> : <Welcome />}
+      <PositionFollower />
+    </InertUnderSheets>
+  );
+}
+
+/** In a browser, keeps the keyboard's focus out of what a sheet covers. */
+function InertUnderSheets({ children }: { children: ReactNode }): ReactElement {
+  const webProps = { inert: useDeferredValue(!useIsFocused()) };
+  return (
+    <View style={frames.fill} {...webProps}>
+      {children}
     </View>
   );
+}
+
+function PositionFollower(): null {
+  useSilentFix();
+  return null;
 }
 
 function FourTabs(): ReactElement {
   return (
     <Tabs
-      screenOptions={{ headerShown: false }}
-      // A hidden tab keeps its state, but neither renders nor fetches until it is opened again.
+      screenOptions={{ headerShown: false, lazy: false }}
+      detachInactiveScreens={Platform.OS !== 'web'}
       screenLayout={({ navigation, route, children }) => {
-        const { routes, index } = navigation.getState();
+        const { routeNames, index } = navigation.getState();
+        const position = routeNames.indexOf(route.name);
         return (
-          <Activity mode={routes[index]?.key === route.key ? 'visible' : 'hidden'}>
+          <TabPage position={position} isOpen={position === index}>
             {children}
-          </Activity>
+          </TabPage>
         );
       }}
       tabBar={(props) => (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AirCards } from '@/components/air/AirCards';
 import { PlaceScreen } from '@/components/layout/PlaceScreen';
+import { useLagWhileHidden } from '@/components/layout/TabPage';
 import { NoPlace } from '@/components/places/emptyScreens';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { useActivePlace } from '@/lib/hooks/useActivePlace';
@@ -9,7 +10,7 @@ import { useAir } from '@/lib/hooks/useAir';
 import type { Place } from '@/lib/places/types';
 
 export default function AirTab(): ReactElement {
-  const place = useActivePlace();
+  const place = useLagWhileHidden(useActivePlace());
   return place ? <AirAt place={place} /> : <NoPlace />;
 }
 
@@ -17,7 +18,7 @@ function AirAt({ place }: { place: Place }): ReactElement {
   const feed = useAir(place);
   return (
     <PlaceScreen feed={feed} skeleton={<SkeletonCards heights={[272, 262, 250]} />}>
-      {feed.data && <AirCards series={feed.data} />}
+      {feed.data && <AirCards place={feed.place} series={feed.data} />}
     </PlaceScreen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { PlaceScreen } from '@/components/layout/PlaceScreen';
+import { useLagWhileHidden } from '@/components/layout/TabPage';
 import { NoPlace } from '@/components/places/emptyScreens';
 import { WeatherCards } from '@/components/weather/WeatherCards';
 import { WeatherSkeleton } from '@/components/weather/WeatherSkeleton';
@@ -9,7 +10,7 @@ import { useForecast } from '@/lib/hooks/useForecast';
 import type { Place } from '@/lib/places/types';
 
 export default function WeatherTab(): ReactElement {
-  const place = useActivePlace();
+  const place = useLagWhileHidden(useActivePlace());
   return place ? <WeatherAt place={place} /> : <NoPlace />;
 }
 

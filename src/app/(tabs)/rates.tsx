@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { NothingSaved } from '@/components/layout/dataStates';
@@ -15,6 +15,7 @@ export default function RatesTab(): ReactElement {
   const { t } = useWords();
   const feed = useRates();
   const [query, setQuery] = useState('');
+  const listQuery = useDeferredValue(query);
 
   return (
     <Page>
@@ -23,7 +24,7 @@ export default function RatesTab(): ReactElement {
         <SearchField label={t('rates.search')} value={query} onChange={setQuery} />
       </View>
       {feed.data ? (
-        <RateList rows={feed.data.rows} query={query} onRefresh={feed.refresh} />
+        <RateList rows={feed.data.rows} query={listQuery} onRefresh={feed.refresh} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled">
           {feed.isOffline ? <NothingSaved feed={feed} /> : <SkeletonCards heights={[196, 392]} />}

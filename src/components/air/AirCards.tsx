@@ -1,15 +1,17 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OutOfDate } from '@/components/layout/dataStates';
 import { LastLocationNote } from '@/components/places/locationNotes';
+import { AfterPaint } from '@/components/ui/AfterPaint';
 import { frames } from '@/components/ui/frames';
 import { colors } from '@/constants/theme';
 import type { AirSeries } from '@/lib/air/types';
 import { pastVerdictOf, verdictOf } from '@/lib/air/verdict';
-import { useAfterPaint } from '@/lib/hooks/useAfterPaint';
 import { useAirMoment } from '@/lib/hooks/useAir';
+import { placeKey } from '@/lib/places/coordinates';
+import type { Place } from '@/lib/places/types';
 
 import { AirCredit } from './AirCredit';
 import { AqiCard } from './AqiCard';
@@ -19,9 +21,14 @@ import { NextHoursCard } from './NextHoursCard';
 import { PollutantsCard } from './PollutantsCard';
 import { UvCard } from './UvCard';
 
-export function AirCards({ series }: { series: AirSeries }): ReactElement | null {
+interface Props {
+  place: Place;
+  series: AirSeries;
+}
+
+export const AirCards = memo(function AirCards({ place, series }: Props): ReactElement | null {
   const moment = useAirMoment(series);
-  const isPainted = useAfterPaint();
+
   if (!moment) return null;
 
   const { isOutOfDate } = moment;
@@ -35,17 +42,15 @@ export function AirCards({ series }: { series: AirSeries }): ReactElement | null
       <LastLocationNote />
       <AqiCard verdict={verdict} />
       <PollutantsCard moment={moment} />
-      {isPainted && (
-        <>
-          <UvCard moment={moment} />
-          {!isOutOfDate && <NextHoursCard moment={moment} />}
-          {!isOutOfDate && <ComingDaysCard moment={moment} />}
-          <AirCredit />
-        </>
-      )}
+      <AfterPaint key={placeKey(place)}>
+        <UvCard moment={moment} />
+        {!isOutOfDate && <NextHoursCard moment={moment} />}
+        {!isOutOfDate && <ComingDaysCard moment={moment} />}
+        <AirCredit />
+      </AfterPaint>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // It starts far enough up to lie behind the header and a pull to refresh.

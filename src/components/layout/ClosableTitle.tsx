@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { frames } from '@/components/ui/frames';
@@ -9,10 +9,10 @@ import { useWords } from '@/lib/hooks/useWords';
 
 export function useClose(): () => void {
   const navigation = useNavigation();
-  return () => {
+  return useCallback(() => {
     // A double tap must not close the screen beneath as well.
     if (navigation.isFocused()) navigation.goBack();
-  };
+  }, [navigation]);
 }
 
 export function ClosableTitle({ children }: { children: string }): ReactElement {

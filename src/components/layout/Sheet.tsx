@@ -1,17 +1,25 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, PanResponder, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { frames } from '@/components/ui/frames';
 import { useEntrance } from '@/components/ui/motion';
 import { colors, radius, size, space } from '@/constants/theme';
+import { afterPaint } from '@/lib/hooks/useAfterPaint';
 
 import { ClosableTitle, useClose } from './ClosableTitle';
 
 const PULL_TO_CLOSE = 80;
 
+interface Props {
+  title: string;
+  /** Hides the sheet at once, and takes it apart only after the screen beneath is drawn. */
+  isDone?: boolean;
+  children: ReactNode;
+}
+
 /** A panel over the dimmed screen, as tall as its content. Pulling its title down closes it. */
-export function Sheet({ title, children }: { title: string; children: ReactNode }): ReactElement {
+export function Sheet({ title, isDone = false, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const close = useClose();
   const rise = useEntrance(220).interpolate({ inputRange: [0, 1], outputRange: [120, 0] });
@@ -24,13 +32,18 @@ export function Sheet({ title, children }: { title: string; children: ReactNode 
       onPanResponderTerminate: () => pull.setValue(0),
     }),
   );
+  useEffect(() => (isDone ? afterPaint(close) : undefined), [isDone, close]);
+
   const placement = {
     paddingBottom: insets.bottom,
     transform: [{ translateY: Animated.add(rise, pull) }],
   };
 
   return (
-    <View style={[styles.scrim, { paddingTop: insets.top + size.touch }]}>
+    <View
+      aria-hidden={isDone}
+      style={[styles.scrim, isDone && styles.hidden, { paddingTop: insets.top + size.touch }]}
+    >
       {/* Screen readers and keyboards have the close button. */}
       <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
       <Animated.View
@@ -52,6 +65,7 @@ export function Sheet({ title, children }: { title: string; children: ReactNode 
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.scrim },
+  hidden: { opacity: 0 },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

@@ -8,7 +8,7 @@ import { spoken } from '@/components/ui/Phrase';
 import { Touchable } from '@/components/ui/Touchable';
 import { useRoom } from '@/components/ui/useRoom';
 import { space } from '@/constants/theme';
-import { useActivePlaceId } from '@/lib/hooks/useActivePlace';
+import { useIsActive } from '@/lib/hooks/useActivePlace';
 import { useLocationRequest } from '@/lib/hooks/useLocation';
 import { useWords } from '@/lib/hooks/useWords';
 import { CURRENT, favouriteAt } from '@/lib/places/favourites';
@@ -21,7 +21,11 @@ import { LocationProblemNote } from './locationNotes';
 import { PickPlaceButton } from './placeButtons';
 import { PlaceName } from './PlaceName';
 
-export function CurrentLocationRow({ onSwitch }: { onSwitch: (id: string) => void }): ReactElement {
+interface Props {
+  onSwitch: (id: string) => void;
+}
+
+export function CurrentLocationRow({ onSwitch }: Props): ReactElement {
   const { t, format } = useWords();
   const { isCramped } = useRoom();
   const {
@@ -29,7 +33,7 @@ export function CurrentLocationRow({ onSwitch }: { onSwitch: (id: string) => voi
     fixes: [fix],
   } = usePlaces();
   const { request, isLocating, problem } = useLocationRequest();
-  const isActive = useActivePlaceId() === CURRENT && fix !== undefined;
+  const isActive = useIsActive(CURRENT) && fix !== undefined;
   const [wasRefused, setRefused] = useState(false);
 
   const withPosition = (act: (position: Coordinates) => void): void =>

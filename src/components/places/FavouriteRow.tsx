@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { ConditionIcon } from '@/components/weather/ConditionIcon';
 import { conditionName } from '@/components/weather/wording';
 import { space } from '@/constants/theme';
+import { useIsActive } from '@/lib/hooks/useActivePlace';
 import { useClock } from '@/lib/hooks/useClock';
 import { useSavedForecast } from '@/lib/hooks/useForecast';
 import { useWords } from '@/lib/hooks/useWords';
@@ -21,14 +22,11 @@ import { reorder } from './reorder';
 
 interface Props {
   favourite: Favourite;
-  isActive: boolean;
+  onSwitch: (id: string) => void;
 }
 
-export function FavouriteRow({
-  favourite,
-  isActive,
-  onSwitch,
-}: Props & { onSwitch: (id: string) => void }): ReactElement {
+export function FavouriteRow({ favourite, onSwitch }: Props): ReactElement {
+  const isActive = useIsActive(favourite.id);
   const words = useWords();
   const { t, format } = words;
   const forecast = useSavedForecast(favourite);
@@ -59,7 +57,8 @@ export function FavouriteRow({
 }
 
 /** Moving and deleting with no gesture. */
-export function EditableFavouriteRow({ favourite, isActive }: Props): ReactElement {
+export function EditableFavouriteRow({ favourite }: Props): ReactElement {
+  const isActive = useIsActive(favourite.id);
   const { t, format } = useWords();
   const favourites = usePlaces((places) => places.favourites);
   const { id } = favourite;

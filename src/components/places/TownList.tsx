@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { GroupedList } from '@/components/ui/GroupedList';
 import { Message } from '@/components/ui/Message';
+import { useMatches } from '@/lib/hooks/useMatches';
 import { useWords } from '@/lib/hooks/useWords';
-import { filterTowns, placeOfTown, REGION_CODES, TOWNS, townsOf } from '@/lib/places/towns';
+import { townFilter, placeOfTown, REGION_CODES, TOWNS, townsOf } from '@/lib/places/towns';
 import type { Place } from '@/lib/places/types';
 
 import { PlaceOption } from './PlaceOption';
 
-export function TownList({
+export const TownList = memo(function TownList({
   query,
   onPick,
 }: {
@@ -16,7 +17,7 @@ export function TownList({
   onPick: (place: Place) => void;
 }): ReactElement {
   const { t, language } = useWords();
-  const matches = filterTowns(TOWNS, query);
+  const matches = useMatches(townFilter, TOWNS, query);
   const groups = matches
     ? [{ items: matches }]
     : REGION_CODES.map((region) => ({
@@ -37,4 +38,4 @@ export function TownList({
       }
     />
   );
-}
+});

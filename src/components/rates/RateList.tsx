@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 
 import { usePullToRefresh } from '@/components/layout/usePullToRefresh';
 import { CreditLink } from '@/components/ui/CreditLink';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { Message } from '@/components/ui/Message';
+import { useMatches } from '@/lib/hooks/useMatches';
 import { useWords } from '@/lib/hooks/useWords';
-import { arrangeRates, filterRates } from '@/lib/rates/list';
+import { inListOrder, isPinned, rateFilter } from '@/lib/rates/list';
 import type { Rate } from '@/lib/rates/types';
 
 import { RateRow } from './RateRow';
@@ -16,19 +17,21 @@ interface Props {
   onRefresh: () => Promise<unknown>;
 }
 
-export function RateList({ rows, query, onRefresh }: Props): ReactElement {
+export const RateList = memo(function RateList({ rows, query, onRefresh }: Props): ReactElement {
   const { t } = useWords();
   const refreshControl = usePullToRefresh(onRefresh);
-  const { pinned, others } = arrangeRates(rows);
-  const matches = filterRates([...pinned, ...others], query);
+  const rates = useMemo(() => inListOrder(rows), [rows]);
+  const matches = useMatches(rateFilter, rates, query);
+  const groups = matches
+    ? [{ items: matches }]
+    : [
+        { items: rates.filter(isPinned) },
+        { caption: t('rates.all'), items: rates.filter((rate) => !isPinned(rate)) },
+      ];
 
   return (
     <GroupedList
-      groups={
-        matches
-          ? [{ items: matches }]
-          : [{ items: pinned }, { caption: t('rates.all'), items: others }]
-      }
+      groups={groups}
       query={query}
       keyOf={(rate) => rate.code}
       renderRow={(rate) => <RateRow rate={rate} />}
@@ -39,4 +42,4 @@ export function RateList({ rows, query, onRefresh }: Props): ReactElement {
       ListFooterComponent={<CreditLink source="bank" />}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { frames } from '@/components/ui/frames';
@@ -19,7 +19,7 @@ const CHANGE_COLORS: Record<Direction, ColorName> = {
   unknown: 'muted',
 };
 
-export function RateRow({ rate }: { rate: Rate }): ReactElement {
+export const RateRow = memo(function RateRow({ rate }: { rate: Rate }): ReactElement {
   const { t, format, language } = useWords();
   const { isCramped } = useRoom();
   const units = `${rate.nominal} ${rate.code}`;
@@ -68,7 +68,7 @@ export function RateRow({ rate }: { rate: Rate }): ReactElement {
       </View>
     </Phrase>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.edge },

@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import type { SkyPalette } from '@/constants/skies';
@@ -15,7 +15,12 @@ interface Props {
   isSkyBare: boolean;
 }
 
-export function Picture({ palette, width, isAbroad, isSkyBare }: Props): ReactElement {
+export const Picture = memo(function Picture({
+  palette,
+  width,
+  isAbroad,
+  isSkyBare,
+}: Props): ReactElement {
   const sky = useId();
   const shadow = useId();
   return (
@@ -45,4 +50,4 @@ export function Picture({ palette, width, isAbroad, isSkyBare }: Props): ReactEl
       <Rect y={346} width={WIDTH} height={75} fill={`url(#${shadow})`} />
     </Svg>
   );
-}
+});

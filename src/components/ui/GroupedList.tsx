@@ -73,6 +73,7 @@ export function GroupedList<T>({
       // It would hold on to a row that the filter has moved.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      drawDistance={100}
       {...rest}
     />
   );

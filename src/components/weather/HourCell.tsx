@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -26,7 +26,13 @@ interface Props {
   lift: number;
 }
 
-export function HourCell({ hour, title, isNow, width, lift }: Props): ReactElement {
+export const HourCell = memo(function HourCell({
+  hour,
+  title,
+  isNow,
+  width,
+  lift,
+}: Props): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const rain = chanceOfRain(words, hour.rainChance);
@@ -68,7 +74,7 @@ export function HourCell({ hour, title, isNow, width, lift }: Props): ReactEleme
       </View>
     </Phrase>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: { alignItems: 'center' },

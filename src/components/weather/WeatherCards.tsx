@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { OutOfDate } from '@/components/layout/dataStates';
 import { LastLocationNote } from '@/components/places/locationNotes';
+import { AfterPaint } from '@/components/ui/AfterPaint';
 import { CreditLink } from '@/components/ui/CreditLink';
 import { frames } from '@/components/ui/frames';
-import { useAfterPaint } from '@/lib/hooks/useAfterPaint';
 import { useClock } from '@/lib/hooks/useClock';
 import { useWords } from '@/lib/hooks/useWords';
+import { placeKey } from '@/lib/places/coordinates';
 import type { Place } from '@/lib/places/types';
 import { dayOn, hourAt, lastStoredHour, weatherAt } from '@/lib/weather/outlook';
 import type { Forecast } from '@/lib/weather/types';
@@ -20,17 +21,18 @@ import { LastYearCard } from './LastYearCard';
 import { OutlookCard } from './OutlookCard';
 import { Readings } from './Readings';
 
-export function WeatherCards({
-  place,
-  forecast,
-}: {
+interface Props {
   place: Place;
   forecast: Forecast;
-}): ReactElement | null {
+}
+
+export const WeatherCards = memo(function WeatherCards({
+  place,
+  forecast,
+}: Props): ReactElement | null {
   const { t } = useWords();
   const currentHour = useClock((now) => hourAt(forecast, now));
   const currentWeather = useClock((now) => weatherAt(forecast, now));
-  const isPainted = useAfterPaint();
 
   const hour = currentHour ?? lastStoredHour(forecast);
   if (!hour) return null;
@@ -45,16 +47,21 @@ export function WeatherCards({
         {!currentHour && <OutOfDate lastHour={hour.time} zone={forecast.zone} />}
         <Readings weather={weather} />
         <LastLocationNote />
-        {currentHour && <HourlyCard forecast={forecast} hour={hour} weather={weather} />}
-        {isPainted && (
-          <>
-            <Figures place={place} />
-            {currentHour && day && <LastYearCard place={place} today={day} />}
-            {currentHour && <OutlookCard forecast={forecast} today={date} />}
-            <CreditLink source="openMeteo" wording={t('weather.credit')} />
-          </>
+        {currentHour && (
+          <HourlyCard
+            key={`hours ${placeKey(place)}`}
+            forecast={forecast}
+            hour={hour}
+            weather={weather}
+          />
         )}
+        <AfterPaint key={placeKey(place)}>
+          <Figures place={place} />
+          {currentHour && day && <LastYearCard place={place} today={day} />}
+          {currentHour && <OutlookCard forecast={forecast} today={date} />}
+          <CreditLink source="openMeteo" wording={t('weather.credit')} />
+        </AfterPaint>
       </View>
     </>
   );
-}
+});

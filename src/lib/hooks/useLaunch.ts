@@ -1,7 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { setLanguage } from '../i18n';
 import { activePlaceOf } from '../places/active';
 import { neighboursOf } from '../places/fixes';
 import { watchDevice } from '../queries/client';
@@ -31,18 +30,12 @@ async function loadFirstScreen(rows: QueryRows): Promise<true> {
   return true;
 }
 
-function followLanguageSetting(): () => void {
-  setLanguage(useSettings.getState().language);
-  return useSettings.subscribe(({ language }) => setLanguage(language));
-}
-
 /** Reads what the first screen needs, and the rest of the saved data once that screen is up. */
 export function useLaunch(): Launch {
   const sources = useSources();
   const queryClient = useQueryClient();
   const [rows] = useState(() => createQueryRows(queryClient));
 
-  useEffect(() => followLanguageSetting(), []);
   useEffect(() => watchDevice(sources), [sources]);
 
   const { status, refetch } = useQuery({

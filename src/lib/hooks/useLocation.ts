@@ -7,7 +7,7 @@ import type { Sources } from '../sources/types';
 import { rememberFix } from '../stores/places';
 import { useSettings } from '../stores/settings';
 
-import { useActivePlaceId } from './useActivePlace';
+import { useIsActive } from './useActivePlace';
 import { useSources } from './useSources';
 
 const FIX_KEY = ['fix'];
@@ -22,7 +22,7 @@ async function takeFix(sources: Sources, mayAsk: boolean): Promise<Fix> {
 export function useSilentFix(): LocationProblem | undefined {
   const sources = useSources();
   const onboarded = useSettings((settings) => settings.onboarded);
-  const isFollowing = useActivePlaceId() === CURRENT && onboarded;
+  const isFollowing = useIsActive(CURRENT) && onboarded;
   const { data } = useQuery({
     queryKey: FIX_KEY,
     queryFn: () => takeFix(sources, false),

@@ -2,9 +2,8 @@
 import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
-import { LANGUAGES, type Language } from '../language';
+import { LANGUAGES } from '../language';
 
 import type { en } from './en';
 import { TRANSLATIONS } from './translations';
@@ -15,7 +14,7 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance().use(initReactI18next);
+export const i18n = createInstance();
 
 void i18n.init({
   resources: Object.fromEntries(
@@ -26,7 +25,3 @@ void i18n.init({
   // React Native shows text as it is; escaping would print Xi'an as Xi&#39;an.
   interpolation: { escapeValue: false },
 });
-
-export function setLanguage(language: Language): void {
-  if (i18n.language !== language) void i18n.changeLanguage(language);
-}

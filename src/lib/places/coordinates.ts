@@ -15,7 +15,8 @@ export function placeKey(position: Coordinates): string {
 }
 
 export function isSamePlace(a: Coordinates, b: Coordinates): boolean {
-  return placeKey(a) === placeKey(b);
+  // Lists call this for every row and favourite, and the subtraction is far cheaper than a key.
+  return Math.abs(a.lat - b.lat) < 0.02 && placeKey(a) === placeKey(b);
 }
 
 /** Treats the ground as flat, which is exact enough over the tens of kilometres compared here. */

@@ -32,7 +32,10 @@ export function withFavouriteMoved(favourites: Favourite[], id: string, to: numb
   return numbered(reordered);
 }
 
-/** An id whose favourite is gone gives way to the first favourite, or to the current location. */
+/**
+ * An id whose favourite is gone gives way to the first favourite, or to the current location.
+ * Readers check it too, since the app can quit between saving the list and saving the id.
+ */
 export function validActiveId(favourites: Favourite[], id: string): string {
   const isValid = id === CURRENT || favourites.some((favourite) => favourite.id === id);
   return isValid ? id : (favourites[0]?.id ?? CURRENT);

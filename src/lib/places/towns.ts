@@ -19,7 +19,7 @@ export type RegionCode = (typeof REGION_CODES)[number];
 
 const UZBEK_ZONES = [TASHKENT.name, 'Asia/Samarkand'];
 
-export const filterTowns = createFilter<BundledTown>((town) => [
+export const townFilter = createFilter<BundledTown>((town) => [
   town.nameUz,
   town.nameRu,
   town.nameEn,

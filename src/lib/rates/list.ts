@@ -7,16 +7,19 @@ export type Direction = 'rose' | 'fell' | 'unchanged' | 'unknown';
 const PINNED_CODES = ['USD', 'EUR', 'RUB'];
 const LETTER_TO_FLAG_LETTER = 0x1f1e6 - 'A'.charCodeAt(0);
 
-export function arrangeRates(rows: Rate[]): { pinned: Rate[]; others: Rate[] } {
-  return {
-    pinned: PINNED_CODES.flatMap((code) => rows.filter((row) => row.code === code)),
-    others: rows
-      .filter(({ code }) => !PINNED_CODES.includes(code))
-      .sort((a, b) => (a.code < b.code ? -1 : 1)),
-  };
+export function isPinned({ code }: Rate): boolean {
+  return PINNED_CODES.includes(code);
 }
 
-export const filterRates = createFilter<Rate>((rate) => [
+/** The pinned currencies, then the rest by code. */
+export function inListOrder(rows: Rate[]): Rate[] {
+  return [
+    ...PINNED_CODES.flatMap((code) => rows.filter((row) => row.code === code)),
+    ...rows.filter((row) => !isPinned(row)).sort((a, b) => (a.code < b.code ? -1 : 1)),
+  ];
+}
+
+export const rateFilter = createFilter<Rate>((rate) => [
   rate.code,
   rate.nameUz,
   rate.nameRu,

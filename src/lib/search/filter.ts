@@ -5,8 +5,12 @@ interface Keys {
   loose: string[];
 }
 
-/** The matches, best first; null when the query holds nothing to filter by. */
-export type Filter<T> = (items: readonly T[], query: string) => T[] | null;
+export interface Filter<T> {
+  /** The matches, best first; null when the query holds nothing to filter by. */
+  matches(items: readonly T[], query: string): T[] | null;
+  /** Folds these items' names now, which `matches` would otherwise do on first use. */
+  prepare(items: readonly T[]): void;
+}
 
 const MATCHERS_BEST_FIRST: ((key: string, query: string) => boolean)[] = [
   (key, query) => key === query,
@@ -39,7 +43,7 @@ export function createFilter<T extends object>(namesOf: (item: T) => string[]): 
     return keys;
   }
 
-  return (items, query) => {
+  function matches(items: readonly T[], query: string): T[] | null {
     const plain = plainKey(query);
     if (!plain) return null;
     const loose = looseKey(plain);
@@ -48,5 +52,7 @@ export function createFilter<T extends object>(namesOf: (item: T) => string[]): 
       .filter(({ rank }) => rank >= 0)
       .sort((a, b) => a.rank - b.rank || a.order - b.order)
       .map(({ item }) => item);
-  };
+  }
+
+  return { matches, prepare: (items) => items.forEach(keysFor) };
 }

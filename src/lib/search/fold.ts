@@ -10,7 +10,7 @@ const LATIN: Record<string, string> = {
 };
 
 function respell(text: string, letters: Record<string, string>): string {
-  return Array.from(text, (letter) => letters[letter] ?? letter).join('');
+  return text.replace(/./g, (letter) => letters[letter] ?? letter);
 }
 
 /** The same for any case, script, accent or apostrophe: `Фарғона` and `Farg‘ona` give `fargona`. */

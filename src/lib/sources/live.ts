@@ -1,8 +1,7 @@
 import { watchConnection } from './connection';
-import { locate } from './location';
 import type { Sources } from './types';
 
-// The first frame shows saved data, so the HTTP client loads only with the first request.
+// The first frame shows saved data, so the adapters load only with the first request.
 const requests = (): Promise<typeof import('./requests')> => import('./requests');
 
 export const liveSources: Sources = {
@@ -11,6 +10,6 @@ export const liveSources: Sources = {
   air: async (...asked) => (await requests()).fetchAir(...asked),
   searchPlaces: async (...asked) => (await requests()).searchPlaces(...asked),
   rates: async () => (await requests()).fetchRates(),
-  locate,
+  locate: async (options) => (await requests()).locate(options),
   watchConnection,
 };

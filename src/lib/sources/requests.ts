@@ -3,3 +3,4 @@ export { fetchForecast } from './forecast';
 export { fetchPastDay } from './pastDay';
 export { searchPlaces } from './placeSearch';
 export { fetchRates } from './rates';
+export { locate } from './location';

@@ -4,7 +4,7 @@ import { readRow, writeRow, type Format } from '../storage/rows';
 
 interface SavedStore<T> {
   useStore: UseBoundStore<StoreApi<T>>;
-  /** Rejects when the storage fails, so that defaults never replace what could not be read. */
+  /** Rejects when the storage fails, and then nothing is written over the unread row. */
   load(): Promise<void>;
   update(change: Partial<T>): void;
 }
@@ -17,8 +17,9 @@ export function createSavedStore<T extends object>(
   row: string,
   format: Format<Partial<T>>,
   withDefaults: (saved: Partial<T>) => T,
+  untilLoaded: Partial<T> = {},
 ): SavedStore<T> {
-  const useStore = create<T>(() => withDefaults({}));
+  const useStore = create<T>(() => withDefaults(untilLoaded));
   let isLoaded = false;
 
   function save(): void {
@@ -32,8 +33,13 @@ export function createSavedStore<T extends object>(
     useStore,
     async load() {
       isLoaded = false;
-      useStore.setState(withDefaults((await readRow(row, format)) ?? {}));
-      isLoaded = true;
+      let saved: Partial<T> | undefined;
+      try {
+        saved = await readRow(row, format);
+        isLoaded = true;
+      } finally {
+        useStore.setState(withDefaults(saved ?? {}));
+      }
     },
     update(change) {
       useStore.setState(change);

@@ -1,18 +1,22 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactElement, type RefObject } from 'react';
+import { Pressable, StyleSheet, View, type ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { frames } from '@/components/ui/frames';
 import { Icon } from '@/components/ui/Icon';
 import { colors } from '@/constants/theme';
 import type { Favourite } from '@/lib/places/types';
 import { deleteFavourite } from '@/lib/stores/places';
 
 import { reorder } from './reorder';
-import { Grip, listStyles, type FavouriteListProps } from './StillList';
+import { Grip, rowStyles, type RowsProps } from './StillRows';
+
+export interface GestureRowsProps extends RowsProps {
+  /** Scrolled when a row is dragged to its edge. */
+  scrollView: RefObject<ScrollView | null>;
+}
 
 /** Hidden from screen readers and keyboards, which have the Edit buttons. */
 function DeleteAction({ id }: { id: string }): ReactElement {
@@ -30,16 +34,15 @@ function DeleteAction({ id }: { id: string }): ReactElement {
 }
 
 /** Drag a grip to reorder; swipe a row left to delete. */
-export default function GestureList({
-  header,
-  favourites,
-  renderRow,
-}: FavouriteListProps): ReactElement {
-  const scroller = useAnimatedRef<Animated.ScrollView>();
+export function GestureRows({ favourites, renderRow, scrollView }: GestureRowsProps): ReactElement {
+  const scroller = useAnimatedRef<ScrollView>();
+  useLayoutEffect(() => {
+    scroller(scrollView.current);
+  }, [scroller, scrollView]);
 
   const renderItem = ({ item }: { item: Favourite }): ReactElement => (
     <Swipeable overshootRight={false} renderRightActions={() => <DeleteAction id={item.id} />}>
-      <View style={listStyles.row}>
+      <View style={rowStyles.row}>
         <Sortable.Handle style={styles.handle}>
           <Grip testID="grip" />
         </Sortable.Handle>
@@ -50,32 +53,26 @@ export default function GestureList({
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <Animated.ScrollView ref={scroller} contentContainerStyle={listStyles.content}>
-        {header}
-        <View style={frames.card}>
-          <Sortable.Grid
-            data={favourites}
-            renderItem={renderItem}
-            onDragEnd={({ key, fromIndex, toIndex }) =>
-              fromIndex !== toIndex && reorder(key, toIndex)
-            }
-            scrollableRef={scroller}
-            customHandle
-            dragActivationDelay={0}
-            overDrag="vertical"
-            activeItemScale={1}
-            enableActiveItemSnap={false}
-            itemEntering={null}
-            itemExiting={null}
-          />
-        </View>
-      </Animated.ScrollView>
+      <Sortable.Grid
+        data={favourites}
+        renderItem={renderItem}
+        onDragEnd={({ key, fromIndex, toIndex }) => fromIndex !== toIndex && reorder(key, toIndex)}
+        scrollableRef={scroller}
+        customHandle
+        dragActivationDelay={0}
+        overDrag="vertical"
+        activeItemScale={1}
+        enableActiveItemSnap={false}
+        itemEntering={null}
+        itemExiting={null}
+      />
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { flexShrink: 1 },
+  // Without a style of its own, the root would take all the height there is.
+  root: { flexGrow: 0 },
   handle: { flexDirection: 'row' },
   delete: {
     width: 80,
