@@ -1,4 +1,4 @@
-// Cuts Inter and Ionicons down to what Sabo shows: npx tsx scripts/build-fonts.mts
+// Cuts Inter and the icon fonts down to what Sabo shows: npx tsx scripts/build-fonts.mts
 import type { Buffer } from 'node:buffer';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
@@ -43,17 +43,25 @@ function inter(weight: string): string {
   return `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`;
 }
 
-const codePoints: Record<string, number> = require(`${ICON_SETS}/glyphmaps/Ionicons.json`);
-
-function glyphOf(icon: string): string {
-  const codePoint = codePoints[icon];
-  if (codePoint === undefined) throw new Error(`Ionicons has no icon named "${icon}"`);
-  return String.fromCodePoint(codePoint);
+/** Returns each icon's code point. */
+async function cutIcons(set: string, name: string, icons: string[]): Promise<[string, number][]> {
+  const codePoints: Record<string, number> = require(`${ICON_SETS}/glyphmaps/${set}.json`);
+  const kept = icons.map((icon): [string, number] => {
+    if (!codePoints[icon]) throw new Error(`${set} has no icon named "${icon}"`);
+    return [icon, codePoints[icon]];
+  });
+  await cut(`${ICON_SETS}/Fonts/${set}.ttf`, name, String.fromCodePoint(...kept.map(([, code]) => code)));
+  return kept;
 }
 
 // The thin weight draws only the big temperature.
 await cut(inter('200ExtraLight'), 'Inter-ExtraLight', '0123456789−—°');
 await cut(inter('400Regular'), 'Inter-Regular', LETTERS);
 await cut(inter('600SemiBold'), 'Inter-SemiBold', LETTERS);
-await cut(`${ICON_SETS}/Fonts/Ionicons.ttf`, 'Icons', ICONS.map(glyphOf).join(''));
-writeFileSync('assets/fonts/icons.json', `${JSON.stringify(codePoints, ICONS, 2)}\n`);
+
+const glyphs = Object.fromEntries([
+  ...(await cutIcons('Ionicons', 'Icons', ICONS)),
+  // Ionicons has no wind.
+  ...(await cutIcons('Feather', 'WindIcon', ['wind'])),
+]);
+writeFileSync('assets/fonts/icons.json', `${JSON.stringify(glyphs, null, 2)}\n`);

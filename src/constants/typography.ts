@@ -5,6 +5,7 @@ export const fontFiles = {
   'Inter-Regular': require('@assets/fonts/Inter-Regular.ttf'),
   'Inter-SemiBold': require('@assets/fonts/Inter-SemiBold.ttf'),
   Icons: require('@assets/fonts/Icons.ttf'),
+  WindIcon: require('@assets/fonts/WindIcon.ttf'),
 };
 
 /** One family per weight: Android ignores `fontWeight` on a font loaded by name. */
@@ -13,6 +14,7 @@ export const fonts = {
   regular: 'Inter-Regular',
   bold: 'Inter-SemiBold',
   icons: 'Icons',
+  windIcon: 'WindIcon',
 } as const satisfies Record<string, keyof typeof fontFiles>;
 
 /** `maxScale` limits growth under large-text settings, most of all for what is large already. */

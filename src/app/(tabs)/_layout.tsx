@@ -8,6 +8,7 @@ import { TabBar } from '@/components/layout/TabBar';
 import { TabPage } from '@/components/layout/TabPage';
 import { Welcome } from '@/components/places/Welcome';
 import { frames } from '@/components/ui/frames';
+import { useAfterPaint } from '@/lib/hooks/useAfterPaint';
 import { useSilentFix } from '@/lib/hooks/useLocation';
 import { useSettings } from '@/lib/stores/settings';
 
@@ -37,9 +38,10 @@ function PositionFollower(): null {
 }
 
 function FourTabs(): ReactElement {
+  const isPainted = useAfterPaint();
   return (
     <Tabs
-      screenOptions={{ headerShown: false, lazy: false }}
+      screenOptions={{ headerShown: false, lazy: !isPainted }}
       detachInactiveScreens={Platform.OS !== 'web'}
       screenLayout={({ navigation, route, children }) => {
         const { routeNames, index } = navigation.getState();

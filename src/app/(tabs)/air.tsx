@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AirCards } from '@/components/air/AirCards';
+import { AIR_CARD_HEIGHTS, AirCards } from '@/components/air/AirCards';
 import { PlaceScreen } from '@/components/layout/PlaceScreen';
 import { useLagWhileHidden } from '@/components/layout/TabPage';
 import { NoPlace } from '@/components/places/emptyScreens';
@@ -17,7 +17,7 @@ export default function AirTab(): ReactElement {
 function AirAt({ place }: { place: Place }): ReactElement {
   const feed = useAir(place);
   return (
-    <PlaceScreen feed={feed} skeleton={<SkeletonCards heights={[272, 262, 250]} />}>
+    <PlaceScreen feed={feed} skeleton={<SkeletonCards heights={AIR_CARD_HEIGHTS} />}>
       {feed.data && <AirCards place={feed.place} series={feed.data} />}
     </PlaceScreen>
   );

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { OutOfDate } from '@/components/layout/dataStates';
 import { LastLocationNote } from '@/components/places/locationNotes';
-import { AfterPaint } from '@/components/ui/AfterPaint';
 import { frames } from '@/components/ui/frames';
+import { LaterCards } from '@/components/ui/LaterCards';
 import { colors } from '@/constants/theme';
 import type { AirSeries } from '@/lib/air/types';
 import { pastVerdictOf, verdictOf } from '@/lib/air/verdict';
@@ -20,6 +20,9 @@ import { airSwatch } from './levelLook';
 import { NextHoursCard } from './NextHoursCard';
 import { PollutantsCard } from './PollutantsCard';
 import { UvCard } from './UvCard';
+
+/** The AQI, the pollutants and UV. */
+export const AIR_CARD_HEIGHTS = [272, 254, 250];
 
 interface Props {
   place: Place;
@@ -36,19 +39,21 @@ export const AirCards = memo(function AirCards({ place, series }: Props): ReactE
   const tint = airSwatch(verdict.leadingIndex).fill;
 
   return (
-    <View style={frames.stack}>
-      <LinearGradient colors={[tint, colors.ground]} locations={[0.55, 1]} style={styles.tint} />
-      {isOutOfDate && <OutOfDate lastHour={moment.hour.time} zone={moment.zone} />}
-      <LastLocationNote />
-      <AqiCard verdict={verdict} />
-      <PollutantsCard moment={moment} />
-      <AfterPaint key={placeKey(place)}>
+    <>
+      <View style={frames.stack}>
+        <LinearGradient colors={[tint, colors.ground]} locations={[0.55, 1]} style={styles.tint} />
+        {isOutOfDate && <OutOfDate lastHour={moment.hour.time} zone={moment.zone} />}
+        <LastLocationNote />
+        <AqiCard verdict={verdict} />
+      </View>
+      <LaterCards key={placeKey(place)} heights={AIR_CARD_HEIGHTS.slice(1)}>
+        <PollutantsCard moment={moment} />
         <UvCard moment={moment} />
         {!isOutOfDate && <NextHoursCard moment={moment} />}
         {!isOutOfDate && <ComingDaysCard moment={moment} />}
         <AirCredit />
-      </AfterPaint>
-    </View>
+      </LaterCards>
+    </>
   );
 });
 

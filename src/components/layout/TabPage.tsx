@@ -11,7 +11,7 @@ import {
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { frames } from '@/components/ui/frames';
-import { useWords, WordsContext } from '@/lib/hooks/useWords';
+import { useWords, TabWordsContext } from '@/lib/hooks/useWords';
 
 const PREPARE_AFTER = 700;
 
@@ -49,9 +49,9 @@ export function TabPage({ isOpen, position, children }: Props): ReactElement {
 
   return (
     <IsOpenContext value={isOpen}>
-      <WordsContext value={words}>
+      <TabWordsContext value={words}>
         <View style={[frames.fill, !isOpen && styles.hidden]}>{isBuilt && children}</View>
-      </WordsContext>
+      </TabWordsContext>
     </IsOpenContext>
   );
 }

@@ -4,7 +4,7 @@ import { Path } from 'react-native-svg';
 import type { SkyPalette } from '@/constants/skies';
 import { colors } from '@/constants/theme';
 
-import { Arcade, Dome, Minaret, Portal } from './architecture';
+import { Arcades, Domes, Minarets, Portals } from './architecture';
 import { poplar } from './shapes';
 
 interface Props {
@@ -31,25 +31,13 @@ export function Hills({ palette }: Props): ReactElement {
 export function Registan({ palette }: Props): ReactElement {
   return (
     <>
-      {[143, 247].map((x) => (
-        <Dome key={x} palette={palette} x={x} half={15} base={322} />
-      ))}
-      {[22, 368].map((x) => (
-        <Dome key={x} palette={palette} x={x} half={11.4} base={334} />
-      ))}
-      {[139, 251].map((x) => (
-        <Arcade key={x} palette={palette} x={x} bays={4} />
-      ))}
-      {[19, 371].map((x) => (
-        <Arcade key={x} palette={palette} x={x} bays={3} />
-      ))}
-      {[110, 280].map((x) => (
-        <Minaret key={x} palette={palette} x={x} />
-      ))}
-      {[58, 332].map((x) => (
-        <Portal key={x} palette={palette} x={x} half={22} top={314} />
-      ))}
-      <Portal palette={palette} x={195} half={33} top={290} />
+      <Domes palette={palette} at={[143, 247]} half={15} base={322} />
+      <Domes palette={palette} at={[22, 368]} half={11.4} base={334} />
+      <Arcades palette={palette} at={[139, 251]} bays={4} />
+      <Arcades palette={palette} at={[19, 371]} bays={3} />
+      <Minarets palette={palette} at={[110, 280]} />
+      <Portals palette={palette} at={[58, 332]} half={22} top={314} />
+      <Portals palette={palette} at={[195]} half={33} top={290} />
     </>
   );
 }

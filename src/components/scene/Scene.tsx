@@ -32,7 +32,7 @@ export function Scene({ sky, isAbroad = false, children }: Props): ReactElement 
 
   return (
     <View style={{ paddingBottom: Math.round((GROUND - TEXT_FLOOR) * zoom) - space.xs }}>
-      <FadeIn key={sky} aria-hidden style={[styles.backdrop, backdrop]}>
+      <FadeIn subject={sky} aria-hidden style={[styles.backdrop, backdrop]}>
         {/* Enlarged text would run into the sun and the clouds. */}
         <Picture palette={palette} width={width} isAbroad={isAbroad} isSkyBare={isCramped} />
       </FadeIn>

@@ -3,50 +3,46 @@ import { Path } from 'react-native-svg';
 
 import type { SkyPalette } from '@/constants/skies';
 
-import { arch, box, GROUND } from './shapes';
+import { arch, box, GROUND, onion, repeat } from './shapes';
 
 interface Part {
   palette: SkyPalette;
-  /** The part's centre line. */
-  x: number;
+  /** The centre line of each copy. All copies share their paths, which keeps the drawing light. */
+  at: number[];
 }
 
-export function Portal({
+export function Portals({
   palette,
-  x,
+  at,
   half,
   top,
 }: Part & { half: number; top: number }): ReactElement {
+  const frame = (x: number): string => box(x, half - 4, top + 4) + box(x, half - 7, top + 11);
   return (
     <>
-      <Path d={box(x, half, top)} fill={palette.wall} />
-      <Path
-        d={box(x, half - 4, top + 4) + box(x, half - 7, top + 11)}
-        fillRule="evenodd"
-        fill={palette.tile}
-      />
-      <Path d={arch(x, half * 0.64, top + 15)} fill={palette.shade} />
-      <Path d={arch(x, half * 0.52, top + 20)} fill={palette.niche} />
+      <Path d={repeat(at, (x) => box(x, half, top))} fill={palette.wall} />
+      <Path d={repeat(at, frame)} fillRule="evenodd" fill={palette.tile} />
+      <Path d={repeat(at, (x) => arch(x, half * 0.64, top + 15))} fill={palette.shade} />
+      <Path d={repeat(at, (x) => arch(x, half * 0.52, top + 20))} fill={palette.niche} />
     </>
   );
 }
 
-export function Dome({
+export function Domes({
   palette,
-  x,
+  at,
   half,
   base,
 }: Part & { half: number; base: number }): ReactElement {
-  const onion = (reach: number): string =>
-    `M${x - reach} ${base}C${x - reach * 1.47} ${base - half * 0.9} ${x - reach * 0.57} ${base - half * 1.36} ${x} ${base - half * 1.7}` +
-    `C${x + reach * 0.57} ${base - half * 1.36} ${x + reach * 1.47} ${base - half * 0.9} ${x + reach} ${base}Z`;
+  const shell = (share: number): string =>
+    repeat(at, (x) => onion(x, half * share, base, half * 1.7));
   return (
     <>
-      <Path d={box(x, half - 0.4, base)} fill={palette.shade} />
-      <Path d={box(x, half - 0.4, base + 2, base + 7)} fill={palette.tile} />
-      <Path d={onion(half)} fill={palette.dome} />
+      <Path d={repeat(at, (x) => box(x, half - 0.4, base))} fill={palette.shade} />
+      <Path d={repeat(at, (x) => box(x, half - 0.4, base + 2, base + 7))} fill={palette.tile} />
+      <Path d={shell(1)} fill={palette.dome} />
       <Path
-        d={onion(half * 0.62) + onion(half * 0.24)}
+        d={shell(0.62) + shell(0.24)}
         fill="none"
         stroke={palette.tile}
         strokeOpacity={0.55}
@@ -56,25 +52,31 @@ export function Dome({
   );
 }
 
-export function Minaret({ palette, x }: Part): ReactElement {
-  const bands = [0, 1, 2].map((band) => box(x, 3.7 + band / 2, 307 + band * 17, 310 + band * 17));
+export function Minarets({ palette, at }: Part): ReactElement {
+  const bands = (x: number): string =>
+    box(x, 3.7, 307, 310) + box(x, 4.2, 324, 327) + box(x, 4.7, 341, 344);
   return (
     <>
-      <Path d={`M${x - 5.5} ${GROUND}l2-72l-2.5-7h12l-2.5 7l2 72Z`} fill={palette.wall} />
-      <Path d={`M${x + 1} ${GROUND}v-72h2.5l2 72Z`} fill={palette.shade} />
-      <Path d={bands.join('')} fill={palette.tile} />
+      <Path
+        d={repeat(at, (x) => `M${x - 5.5} ${GROUND}l2-72l-2.5-7h12l-2.5 7l2 72Z`)}
+        fill={palette.wall}
+      />
+      <Path d={repeat(at, (x) => `M${x + 1} ${GROUND}v-72h2.5l2 72Z`)} fill={palette.shade} />
+      <Path d={repeat(at, bands)} fill={palette.tile} />
     </>
   );
 }
 
 /** Two storeys of niches. */
-export function Arcade({ palette, x, bays }: Part & { bays: number }): ReactElement {
-  const centres = Array.from({ length: bays }, (_, bay) => x + 12 * bay - 6 * (bays - 1));
+export function Arcades({ palette, at, bays }: Part & { bays: number }): ReactElement {
+  const niches = at.flatMap((x) =>
+    Array.from({ length: bays }, (_, bay) => x + 12 * bay - 6 * (bays - 1)),
+  );
   return (
     <>
-      <Path d={box(x, 6 * bays + 1, 338)} fill={palette.wall} />
+      <Path d={repeat(at, (x) => box(x, 6 * bays + 1, 338))} fill={palette.wall} />
       <Path
-        d={centres.map((at) => arch(at, 3.5, 342, 353) + arch(at, 3.5, 358)).join('')}
+        d={repeat(niches, (x) => arch(x, 3.5, 342, 353) + arch(x, 3.5, 358))}
         fill={palette.niche}
       />
     </>

@@ -3,6 +3,10 @@ export const WIDTH = 390;
 export const HEIGHT = 420;
 export const GROUND = 372;
 
+export function repeat(at: number[], shape: (x: number) => string): string {
+  return at.map(shape).join('');
+}
+
 export function box(x: number, half: number, top: number, bottom: number = GROUND): string {
   return `M${x - half} ${top}H${x + half}V${bottom}H${x - half}Z`;
 }
@@ -15,6 +19,14 @@ export function arch(x: number, half: number, top: number, bottom: number = GROU
     top + half * 1.24,
   ];
   return `M${left} ${bottom}V${spring}Q${left} ${shoulder} ${x} ${top}Q${right} ${shoulder} ${right} ${spring}V${bottom}Z`;
+}
+
+export function onion(x: number, half: number, base: number, height: number): string {
+  const [belly, neck] = [base - height * 0.53, base - height * 0.8];
+  return (
+    `M${x - half} ${base}C${x - half * 1.47} ${belly} ${x - half * 0.57} ${neck} ${x} ${base - height}` +
+    `C${x + half * 0.57} ${neck} ${x + half * 1.47} ${belly} ${x + half} ${base}Z`
+  );
 }
 
 export function poplar(x: number, height: number): string {

@@ -1,11 +1,12 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Animated, Easing, Platform, type ViewProps } from 'react-native';
 
-/** Goes from 0 to 1 as the component appears; at once under the reduce-motion setting. */
-export function useEntrance(duration: number): Animated.Value {
+/** Goes from 0 to 1 for each new `subject`; at once under the reduce-motion setting. */
+export function useEntrance(duration: number, subject?: string): Animated.Value {
   const [progress] = useState(() => new Animated.Value(0));
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    progress.setValue(0);
     void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
       Animated.timing(progress, {
         toValue: 1,
@@ -14,12 +15,19 @@ export function useEntrance(duration: number): Animated.Value {
         useNativeDriver: Platform.OS !== 'web',
       }).start(),
     );
-  }, [progress, duration]);
+  }, [progress, duration, subject]);
 
   return progress;
 }
 
-export function FadeIn({ style, ...rest }: ViewProps): ReactElement {
-  const opacity = useEntrance(200).interpolate({ inputRange: [0, 1], outputRange: [0.4, 1] });
+export function FadeIn({
+  subject,
+  style,
+  ...rest
+}: ViewProps & { subject?: string }): ReactElement {
+  const opacity = useEntrance(200, subject).interpolate({
+    inputRange: [0, 1],
+    outputRange: [0.4, 1],
+  });
   return <Animated.View style={[style, { opacity }]} {...rest} />;
 }

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { InlineIcon } from '@/components/ui/Icon';
 import { Phrase } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
@@ -60,18 +60,12 @@ export const HourCell = memo(function HourCell({
       <Text bold style={[styles.temperature, onTheCurve]}>
         {format.temperature(hour.temp)}
       </Text>
-      <View style={styles.detail}>
-        <Icon name="wind" size={12} color="muted" />
-        <Text size="caption" color="muted">
-          {format.speed(hour.windKmh)}
-        </Text>
-      </View>
-      <View style={styles.detail}>
-        <Icon name="water-outline" size={11} color="muted" />
-        <Text size="caption" color="muted">
-          {format.percent(hour.humidity)}
-        </Text>
-      </View>
+      <Text size="caption" color="muted" centered>
+        <InlineIcon name="wind" />
+        {` ${format.speed(hour.windKmh)}\n`}
+        <InlineIcon name="water-outline" />
+        {format.percent(hour.humidity)}
+      </Text>
     </Phrase>
   );
 });
@@ -80,5 +74,4 @@ const styles = StyleSheet.create({
   cell: { alignItems: 'center' },
   title: { paddingBottom: space.xxs },
   temperature: { marginTop: 'auto' },
-  detail: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Grid } from '@/components/ui/Grid';
-import { Icon } from '@/components/ui/Icon';
+import { InlineIcon } from '@/components/ui/Icon';
 import { Phrase } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
 import { useRoom } from '@/components/ui/useRoom';
@@ -23,10 +23,9 @@ export function Readings({ weather }: { weather: Weather }): ReactElement {
     <Grid columns={isCramped ? 1 : 3}>
       {readings.map(([icon, name, value]) => (
         <Phrase key={icon} says={[`${name} ${value}`]} style={styles.chip}>
-          <View style={styles.name}>
-            {!isNarrow && <Icon name={icon} size={13} />}
-            <Text size="caption">{name}</Text>
-          </View>
+          <Text size="caption">
+            {!isNarrow && <InlineIcon name={icon} />} {name}
+          </Text>
           <Text bold centered>
             {value}
           </Text>
@@ -46,5 +45,4 @@ const styles = StyleSheet.create({
     borderColor: colors.glassEdge,
     backgroundColor: colors.glass,
   },
-  name: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { OutOfDate } from '@/components/layout/dataStates';
 import { LastLocationNote } from '@/components/places/locationNotes';
-import { AfterPaint } from '@/components/ui/AfterPaint';
 import { CreditLink } from '@/components/ui/CreditLink';
 import { frames } from '@/components/ui/frames';
+import { LaterCards } from '@/components/ui/LaterCards';
 import { useClock } from '@/lib/hooks/useClock';
 import { useWords } from '@/lib/hooks/useWords';
 import { placeKey } from '@/lib/places/coordinates';
@@ -20,6 +20,7 @@ import { HourlyCard } from './HourlyCard';
 import { LastYearCard } from './LastYearCard';
 import { OutlookCard } from './OutlookCard';
 import { Readings } from './Readings';
+import { CARD_HEIGHTS } from './WeatherSkeleton';
 
 interface Props {
   place: Place;
@@ -47,21 +48,14 @@ export const WeatherCards = memo(function WeatherCards({
         {!currentHour && <OutOfDate lastHour={hour.time} zone={forecast.zone} />}
         <Readings weather={weather} />
         <LastLocationNote />
-        {currentHour && (
-          <HourlyCard
-            key={`hours ${placeKey(place)}`}
-            forecast={forecast}
-            hour={hour}
-            weather={weather}
-          />
-        )}
-        <AfterPaint key={placeKey(place)}>
-          <Figures place={place} />
-          {currentHour && day && <LastYearCard place={place} today={day} />}
-          {currentHour && <OutlookCard forecast={forecast} today={date} />}
-          <CreditLink source="openMeteo" wording={t('weather.credit')} />
-        </AfterPaint>
       </View>
+      <LaterCards key={placeKey(place)} heights={CARD_HEIGHTS}>
+        {currentHour && <HourlyCard forecast={forecast} hour={hour} weather={weather} />}
+        <Figures place={place} />
+        {currentHour && day && <LastYearCard place={place} today={day} />}
+        {currentHour && <OutlookCard forecast={forecast} today={date} />}
+        <CreditLink source="openMeteo" wording={t('weather.credit')} />
+      </LaterCards>
     </>
   );
 });

@@ -10,6 +10,9 @@ import { isAbroad } from '@/lib/places/towns';
 import type { Place } from '@/lib/places/types';
 import { NEUTRAL_SKY } from '@/lib/weather/sky';
 
+/** The hours, the figures, last year and the days. */
+export const CARD_HEIGHTS = [186, 56, 82, 786];
+
 export function WeatherSkeleton({ place }: { place: Place }): ReactElement {
   return (
     <>
@@ -27,7 +30,7 @@ export function WeatherSkeleton({ place }: { place: Place }): ReactElement {
           ))}
         </Grid>
       </View>
-      <SkeletonCards heights={[186, 56, 82, 786]} />
+      <SkeletonCards heights={CARD_HEIGHTS} />
     </>
   );
 }

@@ -15,7 +15,10 @@ export interface Words {
   unit: Unit;
 }
 
-export const WordsContext = createContext<Words | null>(null);
+const WordsContext = createContext<Words | null>(null);
+
+/** A tab's own copy, so that React need not visit hidden tabs when the words change. */
+export const TabWordsContext = createContext<Words | null>(null);
 
 export function WordsProvider({ children }: { children: ReactNode }): ReactElement {
   const language = useSettings((settings) => settings.language);
@@ -30,7 +33,7 @@ export function WordsProvider({ children }: { children: ReactNode }): ReactEleme
 
 /** Translations and formats in the chosen language and unit. */
 export function useWords(): Words {
-  const words = use(WordsContext);
+  const words = use(TabWordsContext) ?? use(WordsContext);
   if (!words) throw new Error('useWords needs a WordsProvider above it');
   return words;
 }
