@@ -50,7 +50,11 @@ async function cutIcons(set: string, name: string, icons: string[]): Promise<[st
     if (!codePoints[icon]) throw new Error(`${set} has no icon named "${icon}"`);
     return [icon, codePoints[icon]];
   });
-  await cut(`${ICON_SETS}/Fonts/${set}.ttf`, name, String.fromCodePoint(...kept.map(([, code]) => code)));
+  await cut(
+    `${ICON_SETS}/Fonts/${set}.ttf`,
+    name,
+    String.fromCodePoint(...kept.map(([, code]) => code)),
+  );
   return kept;
 }
 

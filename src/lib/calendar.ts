@@ -16,7 +16,7 @@ function toIsoDate(date: Date): IsoDate {
 }
 
 export function isIsoDate(text: string): boolean {
-  return /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(parseISO(text).getTime());
+  return /^\d{4}-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.slice(0, 10) === text;
 }
 
 export function dayAfter(date: IsoDate): IsoDate {

@@ -46,7 +46,7 @@ export const AirCards = memo(function AirCards({ place, series }: Props): ReactE
         <LastLocationNote />
         <AqiCard verdict={verdict} />
       </View>
-      <LaterCards key={placeKey(place)} heights={AIR_CARD_HEIGHTS.slice(1)}>
+      <LaterCards subject={placeKey(place)} heights={AIR_CARD_HEIGHTS.slice(1)}>
         <PollutantsCard moment={moment} />
         <UvCard moment={moment} />
         {!isOutOfDate && <NextHoursCard moment={moment} />}

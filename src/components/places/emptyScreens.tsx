@@ -8,7 +8,7 @@ import { frames } from '@/components/ui/frames';
 import { Message } from '@/components/ui/Message';
 import type { PlaceFeed } from '@/lib/hooks/useFeed';
 import { useWords } from '@/lib/hooks/useWords';
-import { isAbroad } from '@/lib/places/towns';
+import { isAbroad } from '@/lib/places/abroad';
 import { NEUTRAL_SKY } from '@/lib/weather/sky';
 
 import { LastLocationNote } from './locationNotes';

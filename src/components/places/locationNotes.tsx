@@ -33,11 +33,13 @@ export function LocationProblemNote({ problem, title, children }: NoteProps): Re
 
 /** Says so when the place on screen is an earlier fix that could not be renewed. */
 export function LastLocationNote(): ReactElement | null {
-  const { t } = useWords();
   const problem = useSilentFix();
-  const { request, isLocating } = useLocationRequest();
-  if (!problem) return null;
+  return problem ? <RenewalNote problem={problem} /> : null;
+}
 
+function RenewalNote({ problem }: { problem: LocationProblem }): ReactElement {
+  const { t } = useWords();
+  const { request, isLocating } = useLocationRequest();
   return (
     <LocationProblemNote problem={problem} title={t('location.showingLast')}>
       <LocateButton isLocating={isLocating} onPress={() => request()} />

@@ -10,7 +10,7 @@ import { space } from '@/constants/theme';
 import { fonts } from '@/constants/typography';
 import { useClock } from '@/lib/hooks/useClock';
 import { useWords } from '@/lib/hooks/useWords';
-import { isAbroad } from '@/lib/places/towns';
+import { isAbroad } from '@/lib/places/abroad';
 import type { Place } from '@/lib/places/types';
 import { skyAt } from '@/lib/weather/sky';
 import type { Forecast, Weather, WeatherDay } from '@/lib/weather/types';

@@ -49,7 +49,7 @@ export const WeatherCards = memo(function WeatherCards({
         <Readings weather={weather} />
         <LastLocationNote />
       </View>
-      <LaterCards key={placeKey(place)} heights={CARD_HEIGHTS}>
+      <LaterCards subject={placeKey(place)} heights={CARD_HEIGHTS}>
         {currentHour && <HourlyCard forecast={forecast} hour={hour} weather={weather} />}
         <Figures place={place} />
         {currentHour && day && <LastYearCard place={place} today={day} />}

@@ -6,7 +6,7 @@ import { frames } from '@/components/ui/frames';
 import { Grid } from '@/components/ui/Grid';
 import { Bone, SkeletonCards } from '@/components/ui/Skeleton';
 import { space } from '@/constants/theme';
-import { isAbroad } from '@/lib/places/towns';
+import { isAbroad } from '@/lib/places/abroad';
 import type { Place } from '@/lib/places/types';
 import { NEUTRAL_SKY } from '@/lib/weather/sky';
 

@@ -36,8 +36,6 @@ export function useLaunch(): Launch {
   const queryClient = useQueryClient();
   const [rows] = useState(() => createQueryRows(queryClient));
 
-  useEffect(() => watchDevice(sources), [sources]);
-
   const { status, refetch } = useQuery({
     queryKey: ['launch', 'firstScreen'],
     queryFn: () => loadFirstScreen(rows),
@@ -55,9 +53,9 @@ export function useLaunch(): Launch {
 
   useEffect(() => {
     if (!isFullyRestored) return undefined;
-    const stops = [rows.keepSaving(), keepPruning(queryClient)];
+    const stops = [rows.keepSaving(), keepPruning(queryClient), watchDevice(sources)];
     return () => stops.forEach((stop) => stop());
-  }, [isFullyRestored, rows, queryClient]);
+  }, [isFullyRestored, rows, queryClient, sources]);
 
   return { status, isFullyRestored, retry: () => void refetch() };
 }

@@ -2,7 +2,7 @@ import townsFile from '@assets/towns.json';
 
 import { NAME_FIELD, type Language } from '../language';
 import { createFilter } from '../search/filter';
-import { TASHKENT, type Zone } from '../zone';
+import { TASHKENT } from '../zone';
 
 import type { BundledTown, Place } from './types';
 
@@ -16,8 +16,6 @@ export const REGION_CODES = [
 ] as const;
 
 export type RegionCode = (typeof REGION_CODES)[number];
-
-const UZBEK_ZONES = [TASHKENT.name, 'Asia/Samarkand'];
 
 export const townFilter = createFilter<BundledTown>((town) => [
   town.nameUz,
@@ -47,9 +45,4 @@ export function placeOfTown({ nameUz, nameRu, nameEn, regionCode, lat, lon }: Bu
     timezone: TASHKENT.name,
     source: 'bundled',
   };
-}
-
-/** A fix far from any town has no country, so its forecast's zone decides. */
-export function isAbroad({ countryCode }: Place, zone?: Zone): boolean {
-  return countryCode ? countryCode !== 'UZ' : !UZBEK_ZONES.includes(zone?.name ?? '');
 }

@@ -1,7 +1,8 @@
 import { watchConnection } from './connection';
+import { locate } from './location';
 import type { Sources } from './types';
 
-// The first frame shows saved data, so the adapters load only with the first request.
+// The first frame shows saved data, so each adapter loads only when it is first called.
 const requests = (): Promise<typeof import('./requests')> => import('./requests');
 
 export const liveSources: Sources = {
@@ -10,6 +11,6 @@ export const liveSources: Sources = {
   air: async (...asked) => (await requests()).fetchAir(...asked),
   searchPlaces: async (...asked) => (await requests()).searchPlaces(...asked),
   rates: async () => (await requests()).fetchRates(),
-  locate: async (options) => (await requests()).locate(options),
-  watchConnection,
+  locate: (options) => locate(options),
+  watchConnection: (onChange) => watchConnection(onChange),
 };

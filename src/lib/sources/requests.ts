@@ -3,4 +3,3 @@ export { fetchForecast } from './forecast';
 export { fetchPastDay } from './pastDay';
 export { searchPlaces } from './placeSearch';
 export { fetchRates } from './rates';
-export { locate } from './location';

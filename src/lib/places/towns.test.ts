@@ -1,0 +1,51 @@
+import * as fc from 'fast-check';
+
+import { placeKey } from './coordinates';
+import { REGION_CODES, townFilter, TOWNS, townsOf } from './towns';
+
+const find = (query) => townFilter.matches(TOWNS, query);
+
+test('201 towns, each with a place key of its own, fill the 14 regions', () => {
+  expect(new Set(TOWNS.map(placeKey)).size).toBe(201);
+  expect(REGION_CODES.map((region) => townsOf(region, 'en').length)).toEqual([
+    1, 21, 13, 22, 13, 13, 11, 15, 18, 18, 10, 14, 20, 12,
+  ]);
+});
+
+test.each([
+  ['Toshkent', ['TASHKENT', 'Тошкент']],
+  ['Samarqand', ['samarkand', 'Самарқанд']],
+  ['Fargʻona', ["farg'ona", 'farg’ona', 'fargona', 'Фарғона', 'ферг']],
+  ['Qoʻqon', ['Қўқон', 'qoqon', 'kokand']],
+  ['Buxoro', ['bukh', 'buhara', 'Бухоро']],
+  ['Xiva', ['hiva', 'khiva']],
+  ['Qarshi', ['karshi', 'Қарши']],
+  ['Jizzax', ['djizak', 'jizax']],
+  ['Andijon', ['andijan', 'andizhan']],
+  ['Sirdaryo', ['Сирдарё', 'Сирдаре']],
+  ['Yangiyoʻl', ["yangi yo'l", 'Янгийўл', 'Янгийўл'.normalize('NFD')]],
+  ['Shahrisabz', ['shakhrisabz', 'Şahrisabz']],
+  ['Termiz', ['termez', 'Термиз']],
+  ['Moʻynoq', ['Муйнак', 'moynak']],
+  ['Nurafshon', ['toytepa']],
+])('%s comes first for %j', (nameUz, queries) => {
+  expect(queries.map((query) => find(query)[0].nameUz)).toEqual(queries.map(() => nameUz));
+});
+
+test('a query with no letters leaves the list unfiltered, and a pattern is only text', () => {
+  expect(find(" ' .* ")).toBeNull();
+  expect(find('(x.+a')).toEqual(find('xa'));
+});
+
+test('a town stays listed at every letter of its name, in any case', () => {
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...TOWNS),
+      fc.constantFrom('nameUz', 'nameRu', 'nameEn'),
+      fc.integer({ min: 1, max: 15 }),
+      (town, field, letters) => {
+        expect(find(town[field].slice(0, letters).toUpperCase())).toContain(town);
+      },
+    ),
+  );
+});

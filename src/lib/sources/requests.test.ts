@@ -1,0 +1,158 @@
+import { provide } from '../../../test/support/provider';
+import { AFTERNOON, town } from '../../../test/support/storedRows';
+import { daysFrom, hourAt, lastStoredHour } from '../weather/outlook';
+import { localTime } from '../zone';
+
+import { fetchAir, fetchForecast, fetchPastDay, fetchRates, searchPlaces } from './requests';
+
+const SAMARKAND = town('Samarkand');
+
+/** Answers as usual, but for what `change` does to the answer. */
+const provideWith = (change) => provide((answer) => (change(answer), answer));
+
+beforeEach(() => jest.useFakeTimers({ now: AFTERNOON }));
+
+describe('the forecast', () => {
+  test('is asked for at two decimals', async () => {
+    const asked = provide();
+    await fetchForecast({ lat: 41.311081, lon: 69.279737 });
+    expect(Object.fromEntries(asked[0].searchParams)).toMatchObject({
+      latitude: '41.31',
+      longitude: '69.28',
+      forecast_days: '14',
+      timezone: 'auto',
+      timeformat: 'unixtime',
+    });
+  });
+
+  test('repeats and skips no date when the clocks go back', async () => {
+    jest.setSystemTime(Date.parse('2026-10-20T11:00Z'));
+    provide();
+    const dates = (await fetchForecast({ lat: 38.72, lon: -9.13 })).days.map(({ date }) => date);
+    expect([new Set(dates).size, dates[0], dates[13]]).toEqual([14, '2026-10-20', '2026-11-02']);
+  });
+
+  test('keeps whole local hours in a +5:45 zone, and may start with yesterday', async () => {
+    provideWith((answer) => {
+      Object.assign(answer, { timezone: 'Asia/Kathmandu', utc_offset_seconds: 20_700 });
+      for (const block of [answer.hourly, answer.daily])
+        block.time = block.time.map((time) => time - 2700 - 86_400);
+    });
+    const forecast = await fetchForecast(SAMARKAND);
+    expect(localTime(hourAt(forecast, AFTERNOON).time, forecast.zone)).toBe('14:00');
+    expect(daysFrom(forecast, '2026-10-14')[0]).toBe(forecast.days[1]);
+  });
+
+  test('leaves a null tail and an absent series missing', async () => {
+    provideWith(({ hourly, daily }) => {
+      hourly.temperature_2m.fill(null, -3);
+      daily.temperature_2m_max.fill(null, -1);
+      delete hourly.wind_speed_10m;
+    });
+    const forecast = await fetchForecast(SAMARKAND);
+    expect(forecast.hours.at(-1)).toMatchObject({ temp: null, windKmh: null, isDay: false });
+    expect(forecast.days.at(-1)).toMatchObject({ max: null, min: expect.any(Number) });
+    expect(lastStoredHour(forecast)).toBe(forecast.hours.at(-4));
+  });
+
+  test('has no sunrise in a polar day or night', async () => {
+    provideWith(({ daily }) => {
+      daily.sunrise = daily.time;
+      daily.sunset = daily.time.map((midnight, day) => midnight + (day % 2) * 86_400);
+    });
+    const { days } = await fetchForecast(SAMARKAND);
+    expect(days.slice(0, 2).flatMap((day) => [day.sunrise, day.sunset])).toEqual([
+      null,
+      null,
+      null,
+      null,
+    ]);
+  });
+
+  test('puts a chance of rain on the hour that it covers', async () => {
+    provideWith(({ hourly }) => (hourly.precipitation_probability[16] = 80));
+    expect((await fetchForecast(SAMARKAND)).hours[15].rainChance).toBe(80);
+  });
+
+  test('does not call a sunny day foggy for one hour of the night', async () => {
+    provideWith(({ hourly, daily }) => (daily.weather_code[0] = hourly.weather_code[4] = 45));
+    expect((await fetchForecast(SAMARKAND)).days[0].code).toBe(0);
+  });
+});
+
+test.each([
+  ['a null', ({ daily }) => (daily.temperature_2m_min = [null])],
+  ['another day', ({ daily }) => (daily.time[0] += 86_400)],
+])('last year fails on %s', async (_, change) => {
+  provideWith(change);
+  await expect(fetchPastDay(SAMARKAND, '2025-10-14')).rejects.toThrow('nothing for 2025-10-14');
+});
+
+test('negative or absent air values are missing, and the others stay', async () => {
+  provideWith(({ hourly }) => {
+    hourly.pm10[0] = -1;
+    hourly.us_aqi[0] = 649;
+    delete hourly.us_aqi_ozone;
+  });
+  expect((await fetchAir(SAMARKAND)).hours[0]).toMatchObject({
+    aqi: 649,
+    concentration: { pm10: null, pm25: expect.any(Number) },
+    subIndex: { o3: null },
+  });
+});
+
+describe('place search', () => {
+  test('sends the query as text, in the chosen language', async () => {
+    const asked = provide();
+    await searchPlaces('a&count=99#[б]+', 'ru');
+    expect(Object.fromEntries(asked[0].searchParams)).toEqual({
+      name: 'a&count=99#[б]+',
+      count: '10',
+      language: 'ru',
+      format: 'json',
+    });
+  });
+
+  test('reads an answer with no results as no match', async () => {
+    provide(() => ({ generationtime_ms: 0.4 }));
+    expect(await searchPlaces('zzz', 'en')).toEqual([]);
+  });
+
+  test('keeps a result with no country, zone or longitude', async () => {
+    provide(() => ({ results: [{ name: 'Greenwich', latitude: 51.48 }, { name: 'Nowhere' }] }));
+    expect(await searchPlaces('Green', 'en')).toMatchObject([
+      { name: 'Greenwich', lat: 51.48, lon: 0 },
+    ]);
+  });
+});
+
+describe('the bank’s list', () => {
+  const rupiah = {
+    Ccy: 'IDR',
+    CcyNm_UZ: 'Qo‘shni\u00a0rupiya',
+    CcyNm_RU: 'Рупия',
+    CcyNm_EN: 'Rupiah',
+    Nominal: '10',
+    Rate: '7.31',
+    Diff: '-0.03',
+    Date: '05.08.2022',
+  };
+
+  test('is read day first, with the rate undivided and Uzbek apostrophes', async () => {
+    provide(() => [rupiah]);
+    expect(await fetchRates()).toMatchObject({
+      rateDate: '2022-08-05',
+      rows: [{ code: 'IDR', nameUz: 'Qoʻshni rupiya', nominal: 10, rate: 7.31, diff: -0.03 }],
+    });
+  });
+
+  test.each(['', '0.00', 'NaN', null])('loses only the row whose rate is %j', async (Rate) => {
+    provideWith((rows) => rows.unshift({ ...rupiah, Ccy: 'BGN', Rate }));
+    expect((await fetchRates()).rows).toHaveLength(74);
+  });
+
+  test('keeps a rate whose change is empty, with the change unknown', async () => {
+    provide(() => [{ ...rupiah, Diff: '' }]);
+    expect((await fetchRates()).rows).toMatchObject([{ rate: 7.31, diff: null }]);
+  });
+});

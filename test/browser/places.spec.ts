@@ -1,0 +1,151 @@
+import { someTowns, town, usedPhone, userRows } from '../support/storedRows';
+
+import { expect, test } from './fixtures';
+
+const PLACES = ['Samarkand', 'Nukus', 'Termez'].map(town);
+
+const savedNames = (page) =>
+  page.evaluate(() =>
+    JSON.parse(localStorage['sabo/places']).data.favourites.map(({ name }) => name),
+  );
+
+async function openSheet(app, page, rows) {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.open(rows);
+  await app.chip().click();
+  await page.getByTestId('grip').first().hover();
+}
+
+/** Moves a finger from the middle of `target`, and lifts it once `held` is done. */
+async function slide(page, target, right, down, held = async () => {}) {
+  const { x, y, width, height } = await target.boundingBox();
+  const devtools = await page.context().newCDPSession(page);
+  for (let step = 0; step <= 20; step++) {
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { x: x + width / 2 + (right * step) / 20, y: y + height / 2 + (down * step) / 20 },
+      ],
+    });
+    await page.waitForTimeout(step === 0 ? 300 : 30);
+  }
+  await held();
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test.use({ hasTouch: true });
+
+test('dragging reorders the favourites, and the order survives a relaunch', async ({
+  app,
+  page,
+}) => {
+  await openSheet(app, page, usedPhone(PLACES));
+  await slide(page, page.getByTestId('grip').first(), 0, 140);
+  await expect.poll(() => savedNames(page)).toEqual(['Nukus', 'Termez', 'Samarkand']);
+
+  await app.relaunch('/locations');
+  await expect(page.getByTestId('favourite')).toHaveText([/^Nukus/, /^Termez/, /^Samarkand/]);
+});
+
+test('a swipe uncovers the button that deletes a favourite', async ({ app, page }) => {
+  await openSheet(app, page, usedPhone(PLACES));
+  await slide(page, app.button(/^Nukus/), -150, 0);
+  await page.getByTestId('swipe-delete').nth(1).tap();
+  await expect(page.getByTestId('favourite')).toHaveText([/^Samarkand/, /^Termez/]);
+  expect(await savedNames(page)).toEqual(['Samarkand', 'Termez']);
+});
+
+test('a swipe with a mouse does not count as a click on the row', async ({ app, page }) => {
+  await openSheet(app, page, usedPhone(PLACES));
+  const row = app.button(/^Nukus/);
+  await row.hover();
+  await page.mouse.down();
+  await page.mouse.move(110, (await row.boundingBox()).y + 30, { steps: 15 });
+  await page.mouse.up();
+  await page.getByTestId('swipe-delete').nth(1).click();
+  await expect(page.getByTestId('favourite')).toHaveText([/^Samarkand/, /^Termez/]);
+});
+
+test('20 favourites scroll under a finger', async ({ app, page }) => {
+  await openSheet(app, page, usedPhone(someTowns(20)));
+  await slide(page, page.getByTestId('favourite').nth(7), 0, -450);
+  await expect(page.getByTestId('favourite').nth(13)).toBeInViewport();
+});
+
+test('a row dragged to the edge scrolls the list', async ({ app, page }) => {
+  await openSheet(app, page, usedPhone(someTowns(20)));
+  const farRow = page.getByTestId('favourite').nth(19);
+  await slide(page, page.getByTestId('grip').first(), 0, 500, () =>
+    expect(farRow).toBeInViewport(),
+  );
+  await expect.poll(async () => (await savedNames(page)).indexOf('Tashkent')).toBeGreaterThan(12);
+});
+
+test('a tap is not lost when the gestures load under the finger', async ({ app, page }) => {
+  const gestures = new Promise((resolve) => page.route('**/GestureRows-*', resolve));
+  await app.open(usedPhone(PLACES), '/locations');
+  await app.button(/^Nukus/).hover();
+  await page.mouse.down();
+  await (await gestures).continue();
+  await page.waitForTimeout(2000);
+  await page.mouse.up();
+  await expect(app.chip()).toContainText('Nukus');
+});
+
+test('one town’s numbers never appear under another’s name, not even for a frame', async ({
+  app,
+  page,
+}) => {
+  await app.open({ ...usedPhone(PLACES.slice(0, 2)), ...userRows(PLACES) });
+  await expect(app.card('14 days')).toBeVisible();
+  await page.evaluate(() => {
+    const shown = (selector) =>
+      [...document.querySelectorAll(selector)].find((element) => element.checkVisibility());
+    window.seen = new Set();
+    new MutationObserver(() => {
+      const name = shown('[aria-label$="change place"]').ariaLabel.split(',')[0];
+      for (const figure of [shown('[data-testid=temperature]'), shown('[data-testid=hour]')]) {
+        if (figure) window.seen.add(`${name} ${figure.textContent.match(/\d+°/)}`);
+      }
+    }).observe(document.body, {
+      subtree: true,
+      childList: true,
+      characterData: true,
+      attributes: true,
+    });
+  });
+
+  for (const name of ['Nukus', 'Termez', 'Samarkand']) {
+    await app.chip().click();
+    await page.getByTestId('favourite').filter({ hasText: name }).click();
+    await expect(app.chip()).toContainText(name);
+    await expect(app.card('14 days')).toBeVisible();
+  }
+  expect(await page.evaluate(() => [...window.seen])).toEqual([
+    'Samarkand 20°',
+    'Nukus 22°',
+    'Termez 36°',
+  ]);
+});
+
+test('the position is sent and stored only at two decimals', async ({ app, page, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 41.311081, longitude: 69.279737 });
+  await app.open();
+  await app.button('Use my location').click();
+  await expect(app.chip()).toContainText('Tashkent');
+  await expect(app.card('This day last year')).toBeVisible();
+
+  const traces = app.requests.join() + (await page.evaluate(() => JSON.stringify(localStorage)));
+  expect(new Set(traces.match(/41\.31\d*|69\.2[78]\d*/g))).toEqual(new Set(['41.31', '69.28']));
+});
+
+test('pulling a sheet down or going back closes it', async ({ app, page }) => {
+  await openSheet(app, page, usedPhone(PLACES));
+  await slide(page, app.text('Locations'), 0, 150);
+  await expect(page.getByTestId('favourite')).toHaveCount(0);
+  await app.chip().click();
+  await expect(page).toHaveURL(/locations/);
+  await page.goBack();
+  await expect(page.getByTestId('favourite')).toHaveCount(0);
+});

@@ -1,0 +1,116 @@
+import { Linking } from 'react-native';
+
+import { storage } from '../support/storage';
+import { AFTERNOON, cacheRows, town, userRows } from '../support/storedRows';
+
+import { launch, never, NOTHING_SAVED, says, shows, sources, tap, temperature } from './phone';
+
+const IN_TASHKENT = { lat: 41.31, lon: 69.28 };
+const rows = { ...userRows([], { fixes: [IN_TASHKENT] }), ...cacheRows([IN_TASHKENT], AFTERNOON) };
+
+const moveTo = (lat, lon) => sources.locate.mockResolvedValue({ position: { lat, lon } });
+const prompts = () => sources.locate.mock.calls.filter(([{ mayAsk }]) => mayAsk).length;
+
+test('Use my location takes one fix, and the star saves it', async () => {
+  moveTo(39.66, 66.97);
+  await launch();
+  await tap('Use my location');
+  expect(sources.locate).toHaveBeenCalledTimes(1);
+  expect(storage.dataOf('sabo/places').favourites).toEqual([]);
+
+  await tap('Samarkand, change place');
+  await tap('Add the current location to favourites');
+  expect(storage.dataOf('sabo/places').favourites).toMatchObject([
+    { name: 'Samarkand', lat: 39.66, source: 'gps' },
+  ]);
+});
+
+test.each([
+  ['denied', /was not allowed/],
+  ['blocked', /is blocked/],
+  ['off', /switched off/],
+  ['timeout', /could not be found/],
+])('a location that is %s is explained, beside Pick a place', async (problem, explanation) => {
+  sources.locate.mockResolvedValue({ problem });
+  await launch();
+  await tap('Use my location');
+  expect([shows(explanation), says('Pick a place')]).toEqual([true, true]);
+  expect(says('Open system settings')).toBe(problem === 'blocked');
+});
+
+test('a blocked location leads from the sheet to the system’s settings', async () => {
+  sources.locate.mockResolvedValue({ problem: 'blocked' });
+  await launch({ rows: userRows([town('Nukus')]), path: '/locations' });
+  await tap(/^Current location/);
+  await tap('Open system settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('the last fix shows at once while a new one is awaited', async () => {
+  sources.locate.mockImplementation(never);
+  await launch({ rows, online: false });
+  expect([says('Tashkent, change place'), temperature()]).toEqual([true, '12°']);
+});
+
+test('a refresh takes a new fix', async () => {
+  moveTo(41.31, 69.28);
+  await launch({ rows });
+  moveTo(39.65, 66.96);
+  await tap(/Refresh/);
+  expect([says('Samarkand, change place'), temperature(), prompts()]).toEqual([true, '20°', 0]);
+});
+
+test('offline, a fix close by uses the saved weather, also after a relaunch', async () => {
+  moveTo(41.32, 69.29);
+  for (const saved of [rows, undefined]) {
+    await launch({ rows: saved, online: false });
+    expect([temperature(), shows('Offline · updated 14:12')]).toEqual(['12°', true]);
+  }
+});
+
+test('a neighbour’s saved weather goes under the neighbour’s name', async () => {
+  const salar = town('Salar');
+  moveTo(41.35, 69.34);
+  await launch({
+    rows: { ...userRows([salar], { activePlaceId: 'current' }), ...cacheRows([salar], AFTERNOON) },
+    online: false,
+  });
+  expect([says('Salar, change place'), shows(NOTHING_SAVED)]).toEqual([true, false]);
+});
+
+test('offline, a fix in another town shows none of the last town’s numbers', async () => {
+  moveTo(39.65, 66.96);
+  await launch({ rows, online: false });
+  expect([says('Samarkand, change place'), shows(NOTHING_SAVED), temperature()]).toEqual([
+    true,
+    true,
+    undefined,
+  ]);
+});
+
+test('deleting the only favourite leaves the two buttons, with no prompt', async () => {
+  const isEmptyState = () => says('Use my location') && says('Pick a place') && !temperature();
+  await launch({ rows: userRows([town('Termez')]), path: '/locations' });
+  await tap('Edit');
+  await tap('Delete Termez');
+  await tap('Close');
+  expect(isEmptyState()).toBe(true);
+  await launch();
+  expect([isEmptyState(), prompts()]).toEqual([true, 0]);
+});
+
+test.each(['lapsed', 'off'])(
+  'a location that is %s at launch leaves the last fix, with a note',
+  async (problem) => {
+    sources.locate.mockResolvedValue({ problem });
+    await launch({ rows });
+    expect([temperature(), shows('Showing your last known location'), prompts()]).toEqual([
+      '12°',
+      true,
+      0,
+    ]);
+    moveTo(41.31, 69.28);
+    await tap('Use my location');
+    expect(shows('Showing your last known location')).toBe(false);
+  },
+);

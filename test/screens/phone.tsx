@@ -1,0 +1,100 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+
+import { Providers } from '@/Providers';
+
+import { sampleAir } from '../../dev/samples/air';
+import { sampleRates } from '../../dev/samples/rates';
+import { sampleForecast, samplePastDay } from '../../dev/samples/weather';
+import { sampleSearch } from '../../dev/samples/world';
+import { storage } from '../support/storage';
+import { AFTERNOON } from '../support/storedRows';
+
+// The router's test library puts in a mock that is too thin for the sortable list.
+jest.dontMock('react-native-reanimated');
+
+let isOnline, reportConnection, running;
+
+/** The stand-in sources, as mocks that a test can count or change. */
+export const sources = {};
+
+beforeEach(() => {
+  running = undefined;
+  const source = (sample) =>
+    jest.fn(async (...asked) => {
+      if (!isOnline) throw new Error('Offline');
+      return sample(...asked);
+    });
+  Object.assign(sources, {
+    forecast: source((place) => sampleForecast(place, Date.now())),
+    pastDay: source((place, date) => samplePastDay(place, date, Date.now())),
+    air: source((place) => sampleAir(place, Date.now())),
+    rates: source(() => sampleRates(Date.now())),
+    searchPlaces: source(sampleSearch),
+    locate: jest.fn(async ({ mayAsk }) => ({ problem: mayAsk ? 'denied' : 'lapsed' })),
+    watchConnection(onChange) {
+      reportConnection = onChange;
+      onChange(isOnline);
+      return () => {};
+    },
+  });
+});
+
+export const never = () => new Promise(() => {});
+
+/** Lets time pass in steps, so that React renders between the timers. */
+export async function wait(milliseconds = 200) {
+  for (let step = 0; step < 10; step++)
+    await act(() => jest.advanceTimersByTimeAsync(milliseconds / 10));
+}
+
+/** Starts the app, or quits and restarts it. Without `rows`, the storage stays as it is. */
+export async function launch({ rows, at = AFTERNOON, online = true, path = '/' } = {}) {
+  running?.unmount();
+  if (rows) storage.reset(rows);
+  isOnline = online;
+  jest.useFakeTimers({ now: at });
+  const wrapper = ({ children }) => <Providers sources={sources}>{children}</Providers>;
+  running = renderRouter('src/app', { initialUrl: path, wrapper });
+  await wait();
+}
+
+export async function setOnline(online) {
+  isOnline = online;
+  act(() => reportConnection(online));
+  await wait();
+}
+
+export async function leaveAndReturn(at) {
+  const report = (state) =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
+  act(() => report('background'));
+  jest.setSystemTime(at);
+  act(() => report('active'));
+  await wait();
+}
+
+export async function tap(name) {
+  fireEvent.press(screen.getByRole(/button|link|tab$|radio$/, { name }));
+  await wait();
+}
+
+export async function type(text) {
+  fireEvent.changeText(screen.getByRole('searchbox'), text);
+  await wait();
+}
+
+export async function switchTo(name) {
+  await tap(/change place/);
+  await tap(new RegExp(`^${name},`));
+}
+
+export const spokenBy = (testID) =>
+  screen
+    .queryAllByTestId(testID)
+    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+export const temperature = () => screen.queryByTestId('temperature')?.props.children;
+export const shows = (text) => screen.queryAllByText(text).length > 0;
+export const says = (label) => screen.queryAllByLabelText(label).length > 0;
+
+export const NOTHING_SAVED = 'No saved data yet; connect to load';

@@ -1,0 +1,40 @@
+import { sampleAir } from '../../dev/samples/air';
+import { AFTERNOON, town, userRows } from '../support/storedRows';
+
+import { launch, says, shows, sources, tap, temperature } from './phone';
+
+test('a screen that fails to render says so in the chosen language, and leads on', async () => {
+  const air = sampleAir(town('Samarkand'), AFTERNOON);
+  air.hours[50].concentration = undefined;
+  sources.air.mockResolvedValue(air);
+  await launch({ rows: userRows([town('Samarkand')], { language: 'ru' }) });
+
+  // React reports the error that it caught.
+  await console.error.withImplementation(
+    () => {},
+    () => tap('Воздух'),
+  );
+  console.error.mockClear();
+
+  expect(shows('Что-то пошло не так')).toBe(true);
+  await console.error.withImplementation(
+    () => {},
+    () => tap('Перейти к погоде'),
+  );
+  console.error.mockClear();
+  expect(temperature()).toBe('20°');
+});
+
+test.each(['/no/such/page', '/pollutant/radon'])('the unknown link %s leads home', async (path) => {
+  await launch({ rows: userRows([town('Samarkand')]), path });
+  expect(temperature()).toBe('20°');
+});
+
+test.each(['/locations', '/add-place', '/pollutant/pm25'])(
+  '%s opens on a fresh install, and closes to the first launch',
+  async (path) => {
+    await launch({ path });
+    await tap('Close');
+    expect(says('Use my location')).toBe(true);
+  },
+);
