@@ -11,7 +11,13 @@ function phone(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
     resolver: 'react-native-worklets/jest/resolver',
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Its source, as Metro takes it: in the compiled copy, Babel cannot find the worklets.
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable/ReanimatedSwipeable.tsx',
+    },
   };
 }
 

@@ -10,10 +10,11 @@ const savedNames = (page) =>
   );
 
 async function openSheet(app, page, rows) {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.open(rows);
   await app.chip().click();
   await page.getByTestId('grip').first().hover();
+  // The list measures its rows before it lets one be dragged, and gives no sign when it has.
+  await page.waitForTimeout(2000);
 }
 
 /** Moves a finger from the middle of `target`, and lifts it once `held` is done. */
@@ -82,6 +83,7 @@ test('a row dragged to the edge scrolls the list', async ({ app, page }) => {
 });
 
 test('a tap is not lost when the gestures load under the finger', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   const gestures = new Promise((resolve) => page.route('**/GestureRows-*', resolve));
   await app.open(usedPhone(PLACES), '/locations');
   await app.button(/^Nukus/).hover();

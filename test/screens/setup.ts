@@ -1,4 +1,9 @@
+import { ScrollView } from 'react-native';
+
 import '../support/setup';
+
+// The mocked scroll view has no native tag, which Reanimated asks for.
+ScrollView.prototype.getScrollableNode = () => 1;
 
 // Jest has no layout engine, so FlashList is given sizes.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -5,16 +5,7 @@ import { SECOND } from '@/lib/calendar';
 import { storage } from '../support/storage';
 import { rowName, town, usedPhone, userRows } from '../support/storedRows';
 
-import {
-  launch,
-  NOTHING_SAVED,
-  shows,
-  spokenBy,
-  switchTo,
-  tap,
-  temperature,
-  wait,
-} from './phone';
+import { launch, NOTHING_SAVED, shows, spokenBy, switchTo, tap, temperature, wait } from './phone';
 
 const PLACES = ['Samarkand', 'Nukus', 'Termez'].map(town);
 

@@ -24,7 +24,6 @@ interface Props {
   height: number;
   /** The least value that fills the height, so that clean air looks low. */
   fullAt: number;
-  labelEvery: number;
 }
 
 const SHORTEST_BAR = 5;
@@ -56,7 +55,8 @@ function labelPlacement(bar: number, bars: number): TextStyle {
 }
 
 export function HourBars(props: Props): ReactElement {
-  const { bars, zone, now, height, fullAt, labelEvery } = props;
+  const { bars, zone, now, height, fullAt } = props;
+  const labelEvery = bars.length > 13 ? 6 : 3;
   const words = useWords();
   const top = highest([fullAt, ...bars.map(({ value }) => value)]) || 1;
 

@@ -29,7 +29,6 @@ export function NextHoursCard({ moment }: { moment: AirMoment }): ReactElement {
         now={hour.time}
         height={68}
         fullAt={100}
-        labelEvery={6}
       />
       {best?.kind === 'steady' && <Remark icon="walk-outline">{t('air.steady')}</Remark>}
       {best && best.kind !== 'steady' && (

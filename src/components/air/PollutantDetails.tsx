@@ -69,7 +69,6 @@ export function PollutantDetails({
           now={isOutOfDate ? undefined : hour.time}
           height={84}
           fullAt={10}
-          labelEvery={6}
         />
       </Panel>
       <Panel>

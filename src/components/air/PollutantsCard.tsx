@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Grid } from '@/components/ui/Grid';
 import { spoken } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { TouchableFigures } from '@/components/ui/Touchable';
 import { useRoom } from '@/components/ui/useRoom';
 import { colors, radius, space } from '@/constants/theme';
 import { tileIndex } from '@/lib/air/indices';
@@ -63,7 +63,7 @@ function Tile({ moment, pollutant, isSlim }: TileProps): ReactElement {
   );
 
   return (
-    <Touchable
+    <TouchableFigures
       label={label}
       onPress={() => router.navigate(`/pollutant/${pollutant}`)}
       style={styles.tile}
@@ -95,14 +95,13 @@ function Tile({ moment, pollutant, isSlim }: TileProps): ReactElement {
           {airLevelName(t, index, 'shortest')}
         </Text>
       )}
-    </Touchable>
+    </TouchableFigures>
   );
 }
 
 const styles = StyleSheet.create({
   tiles: { gap: space.sm },
   tile: {
-    flexGrow: 1,
     paddingVertical: space.sm,
     paddingLeft: space.sm,
     borderRadius: radius.tile,

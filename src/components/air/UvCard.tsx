@@ -43,7 +43,6 @@ export function UvCard({ moment }: { moment: ShownAirMoment }): ReactElement {
           now={hour.time}
           height={48}
           fullAt={6}
-          labelEvery={3}
         />
       )}
       {protection === 'notNeeded' && <Remark icon="sunny-outline">{t('uv.notNeeded')}</Remark>}

@@ -1,4 +1,10 @@
-import { useLayoutEffect, type ReactElement, type RefObject } from 'react';
+import {
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { Pressable, StyleSheet, View, type ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -33,6 +39,27 @@ function DeleteAction({ id }: { id: string }): ReactElement {
   );
 }
 
+function SwipeRow({ id, children }: { id: string; children: ReactNode }): ReactElement {
+  const [isSwiped, setSwiped] = useState(false);
+  return (
+    <Swipeable
+      overshootRight={false}
+      renderRightActions={() => <DeleteAction id={id} />}
+      onSwipeableOpenStartDrag={() => setSwiped(true)}
+      onSwipeableClose={() => setSwiped(false)}
+    >
+      <View style={rowStyles.row}>
+        <Sortable.Handle style={styles.handle}>
+          <Grip testID="grip" />
+        </Sortable.Handle>
+        {children}
+        {/* A browser would otherwise take the end of a swipe for a click on the row. */}
+        {isSwiped && <View style={StyleSheet.absoluteFill} />}
+      </View>
+    </Swipeable>
+  );
+}
+
 /** Drag a grip to reorder; swipe a row left to delete. */
 export function GestureRows({ favourites, renderRow, scrollView }: GestureRowsProps): ReactElement {
   const scroller = useAnimatedRef<ScrollView>();
@@ -41,14 +68,7 @@ export function GestureRows({ favourites, renderRow, scrollView }: GestureRowsPr
   }, [scroller, scrollView]);
 
   const renderItem = ({ item }: { item: Favourite }): ReactElement => (
-    <Swipeable overshootRight={false} renderRightActions={() => <DeleteAction id={item.id} />}>
-      <View style={rowStyles.row}>
-        <Sortable.Handle style={styles.handle}>
-          <Grip testID="grip" />
-        </Sortable.Handle>
-        {renderRow(item)}
-      </View>
-    </Swipeable>
+    <SwipeRow id={item.id}>{renderRow(item)}</SwipeRow>
   );
 
   return (

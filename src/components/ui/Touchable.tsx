@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  View,
   type PressableProps,
   type Role,
   type StyleProp,
@@ -29,7 +30,34 @@ export function Touchable({ label, role = 'button', style, ...rest }: Props): Re
   );
 }
 
+/** A control full of figures. They are spoken as one picture, with the words that they leave out. */
+export function TouchableFigures({
+  label,
+  style,
+  children,
+  testID,
+  ...rest
+}: Props & { children: ReactNode }): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [styles.frame, pressed && styles.pressed]}
+      {...rest}
+    >
+      <View
+        role="img"
+        aria-label={label}
+        testID={testID}
+        style={[styles.target, styles.frame, style]}
+      >
+        {children}
+      </View>
+    </Pressable>
+  );
+}
+
 const styles = StyleSheet.create({
   target: { minWidth: size.touch, minHeight: size.touch },
+  frame: { flexGrow: 1 },
   pressed: { opacity: 0.6 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { frames } from '@/components/ui/frames';
 import { spoken } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { TouchableFigures } from '@/components/ui/Touchable';
 import { useRoom } from '@/components/ui/useRoom';
 import { colors, space } from '@/constants/theme';
 import { useWords } from '@/lib/hooks/useWords';
@@ -44,7 +44,7 @@ export function DayRow({ forecast, day, isToday, scale }: Props): ReactElement {
   return (
     <View style={isOpen && styles.open}>
       <View style={frames.divider} />
-      <Touchable
+      <TouchableFigures
         label={label}
         testID="day"
         aria-expanded={isOpen}
@@ -74,7 +74,7 @@ export function DayRow({ forecast, day, isToday, scale }: Props): ReactElement {
             {format.temperature(day.max)}
           </Text>
         </View>
-      </Touchable>
+      </TouchableFigures>
       {isOpen && <DayDetails forecast={forecast} day={day} />}
     </View>
   );

@@ -39,9 +39,9 @@ export function Hero({ place, forecast, weather, day }: Props): ReactElement {
         <Text testID="temperature" size="temperature" color="white" style={styles.temperature}>
           {temperature}
         </Text>
-        <View style={[frames.row, styles.condition]}>
+        <View style={[!isCramped && frames.row, styles.condition]}>
           <ConditionIcon code={weather.code} isDay={weather.isDay} />
-          <Text size="heading" color="white" bold centered>
+          <Text size={isCramped ? 'body' : 'heading'} color="white" bold centered>
             {condition}
           </Text>
         </View>
@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
   hero: { alignItems: 'center', alignSelf: 'stretch', gap: space.xxs },
   // The padding balances the degree sign, so that the digits look centred.
   temperature: { fontFamily: fonts.thin, paddingLeft: space.lg, letterSpacing: -3 },
-  condition: { maxWidth: '100%' },
+  condition: { alignItems: 'center', maxWidth: '100%' },
 });

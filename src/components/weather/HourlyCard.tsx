@@ -6,7 +6,7 @@ import { frames } from '@/components/ui/frames';
 import { Icon } from '@/components/ui/Icon';
 import { spoken } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { TouchableFigures } from '@/components/ui/Touchable';
 import { useRoom } from '@/components/ui/useRoom';
 import { colors, radius, space } from '@/constants/theme';
 import { dayAfter } from '@/lib/calendar';
@@ -76,7 +76,7 @@ function TomorrowTile({ day, isOpen, onPress }: TileProps): ReactElement {
   );
 
   return (
-    <Touchable
+    <TouchableFigures
       label={label}
       aria-expanded={isOpen}
       onPress={onPress}
@@ -92,13 +92,12 @@ function TomorrowTile({ day, isOpen, onPress }: TileProps): ReactElement {
         </Text>
       </View>
       <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} color="muted" />
-    </Touchable>
+    </TouchableFigures>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     marginHorizontal: space.xs,
