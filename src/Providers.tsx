@@ -16,6 +16,7 @@ import { SourcesContext } from '@/lib/hooks/useSources';
 import { WordsProvider } from '@/lib/hooks/useWords';
 import { createQueryClient } from '@/lib/queries/client';
 import type { Sources } from '@/lib/sources/types';
+import { useSettings } from '@/lib/stores/settings';
 
 export function Providers({
   sources,
@@ -48,11 +49,17 @@ function OnceLaunched({ children }: { children: ReactNode }): ReactElement | nul
   // A browser redraws text when its font arrives; a phone does not.
   const canDrawText = Platform.OS === 'web' || areFontsLoaded || fontError !== null;
   const isReady = canDrawText && status !== 'pending';
+  const language = useSettings((settings) => settings.language);
   const isPainted = useAfterPaint(isReady);
 
   useEffect(() => {
     if (isPainted) hideSplashScreen();
   }, [isPainted]);
+
+  useEffect(() => {
+    // A browser's screen reader picks its voice by this.
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
 
   if (!isReady) return null;
   return (

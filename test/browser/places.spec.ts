@@ -82,13 +82,28 @@ test('a row dragged to the edge scrolls the list', async ({ app, page }) => {
   await expect.poll(async () => (await savedNames(page)).indexOf('Tashkent')).toBeGreaterThan(12);
 });
 
-test('a tap is not lost when the gestures load under the finger', async ({ app, page }) => {
+/** Opens the sheet with the gesture libraries held back, and returns a way to let them load. */
+async function openSheetSlowly(app, page, places) {
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  const gestures = new Promise((resolve) => page.route('**/GestureRows-*', resolve));
-  await app.open(usedPhone(PLACES), '/locations');
+  const request = new Promise((resolve) => page.route('**/GestureList-*', resolve));
+  await app.open(usedPhone(places), '/locations');
+  const route = await request;
+  return () => route.continue();
+}
+
+test('the list keeps its place when the gestures load', async ({ app, page }) => {
+  const loadGestures = await openSheetSlowly(app, page, someTowns(20));
+  const lastRow = page.getByTestId('favourite').nth(19);
+  await lastRow.scrollIntoViewIfNeeded();
+  await loadGestures();
+  await expect(page.getByTestId('grip').nth(19)).toBeInViewport();
+});
+
+test('a tap is not lost when the gestures load under the finger', async ({ app, page }) => {
+  const loadGestures = await openSheetSlowly(app, page, PLACES);
   await app.button(/^Nukus/).hover();
   await page.mouse.down();
-  await (await gestures).continue();
+  await loadGestures();
   await page.waitForTimeout(2000);
   await page.mouse.up();
   await expect(app.chip()).toContainText('Nukus');

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AIR_CARD_HEIGHTS, AirCards } from '@/components/air/AirCards';
+import { AirCards } from '@/components/air/AirCards';
 import { PlaceScreen } from '@/components/layout/PlaceScreen';
 import { useLagWhileHidden } from '@/components/layout/TabPage';
 import { NoPlace } from '@/components/places/emptyScreens';
@@ -8,6 +8,9 @@ import { SkeletonCards } from '@/components/ui/Skeleton';
 import { useActivePlace } from '@/lib/hooks/useActivePlace';
 import { useAir } from '@/lib/hooks/useAir';
 import type { Place } from '@/lib/places/types';
+
+/** The AQI, the pollutants and UV. */
+const CARD_HEIGHTS = [272, 254, 250];
 
 export default function AirTab(): ReactElement {
   const place = useLagWhileHidden(useActivePlace());
@@ -17,7 +20,7 @@ export default function AirTab(): ReactElement {
 function AirAt({ place }: { place: Place }): ReactElement {
   const feed = useAir(place);
   return (
-    <PlaceScreen feed={feed} skeleton={<SkeletonCards heights={AIR_CARD_HEIGHTS} />}>
+    <PlaceScreen feed={feed} skeleton={<SkeletonCards heights={CARD_HEIGHTS} />}>
       {feed.data && <AirCards place={feed.place} series={feed.data} />}
     </PlaceScreen>
   );

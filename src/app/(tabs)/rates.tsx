@@ -8,11 +8,13 @@ import { RatesHeader } from '@/components/rates/RatesHeader';
 import { frames } from '@/components/ui/frames';
 import { SearchField } from '@/components/ui/SearchField';
 import { SkeletonCards } from '@/components/ui/Skeleton';
+import { useRoom } from '@/components/ui/useRoom';
 import { useRates } from '@/lib/hooks/useRates';
 import { useWords } from '@/lib/hooks/useWords';
 
 export default function RatesTab(): ReactElement {
   const { t } = useWords();
+  const { isCramped } = useRoom();
   const feed = useRates();
   const [query, setQuery] = useState('');
   const listQuery = useDeferredValue(query);
@@ -20,7 +22,8 @@ export default function RatesTab(): ReactElement {
   return (
     <Page>
       <View style={frames.stack}>
-        <RatesHeader feed={feed} />
+        {/* Enlarged, the header would leave the results no room above the keyboard. */}
+        {!(isCramped && query) && <RatesHeader feed={feed} />}
         <SearchField label={t('rates.search')} value={query} onChange={setQuery} />
       </View>
       {feed.data ? (

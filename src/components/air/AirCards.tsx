@@ -21,9 +21,6 @@ import { NextHoursCard } from './NextHoursCard';
 import { PollutantsCard } from './PollutantsCard';
 import { UvCard } from './UvCard';
 
-/** The AQI, the pollutants and UV. */
-export const AIR_CARD_HEIGHTS = [272, 254, 250];
-
 interface Props {
   place: Place;
   series: AirSeries;
@@ -39,21 +36,19 @@ export const AirCards = memo(function AirCards({ place, series }: Props): ReactE
   const tint = airSwatch(verdict.leadingIndex).fill;
 
   return (
-    <>
-      <View style={frames.stack}>
-        <LinearGradient colors={[tint, colors.ground]} locations={[0.55, 1]} style={styles.tint} />
-        {isOutOfDate && <OutOfDate lastHour={moment.hour.time} zone={moment.zone} />}
-        <LastLocationNote />
-        <AqiCard verdict={verdict} />
-      </View>
-      <LaterCards subject={placeKey(place)} heights={AIR_CARD_HEIGHTS.slice(1)}>
+    <View style={frames.stack}>
+      <LinearGradient colors={[tint, colors.ground]} locations={[0.55, 1]} style={styles.tint} />
+      {isOutOfDate && <OutOfDate lastHour={moment.hour.time} zone={moment.zone} />}
+      <LastLocationNote />
+      <AqiCard verdict={verdict} />
+      <LaterCards subject={placeKey(place)}>
         <PollutantsCard moment={moment} />
         <UvCard moment={moment} />
         {!isOutOfDate && <NextHoursCard moment={moment} />}
         {!isOutOfDate && <ComingDaysCard moment={moment} />}
         <AirCredit />
       </LaterCards>
-    </>
+    </View>
   );
 });
 

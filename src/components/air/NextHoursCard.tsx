@@ -33,13 +33,14 @@ export function NextHoursCard({ moment }: { moment: AirMoment }): ReactElement {
       {best?.kind === 'steady' && <Remark icon="walk-outline">{t('air.steady')}</Remark>}
       {best && best.kind !== 'steady' && (
         <Remark icon="walk-outline">
-          {t(`air.${best.kind}`)}{' '}
+          {t(`air.${best.kind}`)}
+          {'\n'}
           <Text bold>
             {t(localDate(best.from, zone) === today ? 'air.todayAt' : 'air.tomorrowAt', {
               hours: localTimeSpan(best, zone),
             })}
           </Text>
-          {best.kind === 'leastPolluted' && ` · ${airLevelName(t, best.mean)}`}
+          {best.kind === 'leastPolluted' && ` · ${airLevelName(t, best.mean, 'short')}`}
         </Remark>
       )}
     </Card>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { frames } from '@/components/ui/frames';
 import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/components/ui/useRoom';
 import { uvDay, uvLevel } from '@/lib/air/uv';
 import type { ShownAirMoment } from '@/lib/hooks/useAir';
 import { useToday } from '@/lib/hooks/useClock';
@@ -17,6 +18,7 @@ import { Remark } from './Remark';
 
 export function UvCard({ moment }: { moment: ShownAirMoment }): ReactElement {
   const { t, format } = useWords();
+  const { isNarrow } = useRoom();
   const { hour, zone, isOutOfDate } = moment;
   const today = useToday(zone);
   const { daylight = [], peak, protection } = isOutOfDate ? {} : uvDay(moment, today);
@@ -48,7 +50,9 @@ export function UvCard({ moment }: { moment: ShownAirMoment }): ReactElement {
       {protection === 'notNeeded' && <Remark icon="sunny-outline">{t('uv.notNeeded')}</Remark>}
       {typeof protection === 'object' && (
         <Remark icon="sunny-outline">
-          {t('uv.protect')} <Text bold>{localTimeSpan(protection, zone)}</Text>
+          {t('uv.protect')}
+          {isNarrow ? '\n' : ' '}
+          <Text bold>{localTimeSpan(protection, zone)}</Text>
           {'\n'}
           <Text size="small" color="muted">
             {t(isFierce ? 'uv.stayIn' : 'uv.takeCare')}

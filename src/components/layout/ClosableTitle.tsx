@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { frames } from '@/components/ui/frames';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/components/ui/useRoom';
 import { useWords } from '@/lib/hooks/useWords';
 
 export function useClose(): () => void {
@@ -17,10 +18,17 @@ export function useClose(): () => void {
 
 export function ClosableTitle({ children }: { children: string }): ReactElement {
   const { t } = useWords();
+  const { isCramped } = useRoom();
   const close = useClose();
   return (
     <View style={frames.row}>
-      <Text role="heading" size="heading" bold selectable={false} style={frames.fill}>
+      <Text
+        role="heading"
+        size={isCramped ? 'body' : 'heading'}
+        bold
+        selectable={false}
+        style={frames.fill}
+      >
         {children}
       </Text>
       <IconButton icon="close" filled label={t('common.close')} onPress={close} />

@@ -11,6 +11,9 @@ import { ClosableTitle, useClose } from './ClosableTitle';
 
 const PULL_TO_CLOSE = 80;
 
+// Less than half a row, so that no row slides out from under an early tap.
+const RISE = 20;
+
 interface Props {
   title: string;
   /** Hides the sheet at once, and takes it apart only after the screen beneath is drawn. */
@@ -22,7 +25,7 @@ interface Props {
 export function Sheet({ title, isDone = false, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const close = useClose();
-  const rise = useEntrance(220).interpolate({ inputRange: [0, 1], outputRange: [120, 0] });
+  const rise = useEntrance(220).interpolate({ inputRange: [0, 1], outputRange: [RISE, 0] });
   const [pull] = useState(() => new Animated.Value(0));
   const [{ panHandlers }] = useState(() =>
     PanResponder.create({

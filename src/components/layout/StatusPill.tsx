@@ -44,7 +44,7 @@ export function StatusPill({
         onPress={() => onRefresh()}
       >
         {isOffline && <Icon name="cloud-offline-outline" size={16} color="offline" />}
-        {!isOffline && data && <View style={styles.dot} />}
+        {!isOffline && data && <View style={[styles.dot, !isFetching && styles.confirmed]} />}
         <Text size={isOffline ? 'caption' : 'small'} color={isOffline ? 'offline' : 'text'}>
           {isOffline ? offline : (time ?? online)}
         </Text>
@@ -62,7 +62,8 @@ export function StatusPill({
 
 const styles = StyleSheet.create({
   slot: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
-  dot: { width: 7, height: 7, borderRadius: radius.round, backgroundColor: colors.up },
+  dot: { width: 7, height: 7, borderRadius: radius.round, backgroundColor: colors.muted },
+  confirmed: { backgroundColor: colors.up },
   action: { width: 16, alignItems: 'center' },
   spinner: { transform: [{ scale: 0.75 }] },
 });

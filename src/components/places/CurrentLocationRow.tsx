@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { frames } from '@/components/ui/frames';
@@ -9,32 +9,30 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useRoom } from '@/components/ui/useRoom';
 import { space } from '@/constants/theme';
 import { useIsActive } from '@/lib/hooks/useActivePlace';
-import { useLocationRequest } from '@/lib/hooks/useLocation';
+import type { LocationRequest } from '@/lib/hooks/useLocation';
 import { useWords } from '@/lib/hooks/useWords';
 import { CURRENT, favouriteAt } from '@/lib/places/favourites';
 import { namedForSaving, placeOfFix } from '@/lib/places/fixes';
-import type { Coordinates } from '@/lib/places/types';
-import { saveFavourite, usePlaces } from '@/lib/stores/places';
+import type { Coordinates, Place } from '@/lib/places/types';
+import { usePlaces } from '@/lib/stores/places';
 
-import { LimitNote } from './LimitNote';
-import { LocationProblemNote } from './locationNotes';
-import { PickPlaceButton } from './placeButtons';
 import { PlaceName } from './PlaceName';
 
 interface Props {
+  location: LocationRequest;
   onSwitch: (id: string) => void;
+  onSave: (place: Place) => void;
 }
 
-export function CurrentLocationRow({ onSwitch }: Props): ReactElement {
+export function CurrentLocationRow({ location, onSwitch, onSave }: Props): ReactElement {
   const { t, format } = useWords();
   const { isCramped } = useRoom();
   const {
     favourites,
     fixes: [fix],
   } = usePlaces();
-  const { request, isLocating, problem } = useLocationRequest();
+  const { request, isLocating } = location;
   const isActive = useIsActive(CURRENT) && fix !== undefined;
-  const [wasRefused, setRefused] = useState(false);
 
   const withPosition = (act: (position: Coordinates) => void): void =>
     fix ? act(fix) : request(act);
@@ -43,37 +41,26 @@ export function CurrentLocationRow({ onSwitch }: Props): ReactElement {
   const detail = isLocating ? t('location.locating') : whereabouts;
 
   return (
-    <View style={styles.stack}>
-      <View style={[frames.card, !isCramped && styles.row]}>
-        <Touchable
-          label={spoken(t('places.current'), detail, isActive && t('places.active'))}
-          disabled={isLocating}
-          onPress={() => withPosition(() => onSwitch(CURRENT))}
-          style={[frames.listRow, !isCramped && frames.fill]}
-        >
-          {!isCramped && <Icon name="navigate" size={20} color="accent" />}
-          <PlaceName name={t('places.current')} detail={detail} isActive={isActive} />
-        </Touchable>
-        <IconButton
-          icon={isSaved ? 'star' : 'star-outline'}
-          color={isSaved ? 'accent' : 'muted'}
-          label={t(isSaved ? 'places.saved' : 'places.saveCurrent')}
-          onPress={() =>
-            withPosition((position) => setRefused(!saveFavourite(placeOfFix(position))))
-          }
-        />
-      </View>
-      {problem && (
-        <LocationProblemNote problem={problem}>
-          <PickPlaceButton />
-        </LocationProblemNote>
-      )}
-      {wasRefused && <LimitNote />}
+    <View style={[frames.card, !isCramped && styles.row]}>
+      <Touchable
+        label={spoken(t('places.current'), detail, isActive && t('places.active'))}
+        disabled={isLocating}
+        onPress={() => withPosition(() => onSwitch(CURRENT))}
+        style={[frames.listRow, !isCramped && frames.fill]}
+      >
+        {!isCramped && <Icon name="navigate" size={20} color="accent" />}
+        <PlaceName name={t('places.current')} detail={detail} isActive={isActive} />
+      </Touchable>
+      <IconButton
+        icon={isSaved ? 'star' : 'star-outline'}
+        color={isSaved ? 'accent' : 'muted'}
+        label={t(isSaved ? 'places.saved' : 'places.saveCurrent')}
+        onPress={() => withPosition((position) => onSave(placeOfFix(position)))}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: space.gap },
   row: { flexDirection: 'row', paddingRight: space.xs, paddingVertical: space.xxs },
 });

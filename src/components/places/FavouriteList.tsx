@@ -1,47 +1,56 @@
 import { useQuery } from '@tanstack/react-query';
-import { startTransition, useDeferredValue, useState, type ReactElement } from 'react';
+import { startTransition, useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
 
-import { frames } from '@/components/ui/frames';
 import { useAfterPaint } from '@/lib/hooks/useAfterPaint';
 
-import type { GestureRowsProps } from './GestureRows';
-import { StillRows } from './StillRows';
+import { listStyles, StillList, type ListProps } from './StillList';
 
-const ROWS_IN_FIRST_FRAME = 9;
+const SETTLE_TIME = 300;
 
-/** The gesture libraries are heavy, so rows that only answer a tap stand in until they load. */
-export function FavouriteList(props: GestureRowsProps): ReactElement {
+/** The gesture libraries are heavy, so a list that only answers taps serves until they load. */
+export function FavouriteList(props: ListProps): ReactElement {
   const isPainted = useAfterPaint();
   const { data } = useQuery({
     queryKey: ['gestures'],
-    queryFn: () => import('./GestureRows'),
+    queryFn: () => import('./GestureList'),
     staleTime: 'static',
     enabled: isPainted,
   });
   const loaded = useDeferredValue(isPainted ? data : undefined);
 
-  // Replacing a row under a finger would lose the tap.
-  const [isTouched, setTouched] = useState(false);
+  // Replacing the list under a finger would lose the tap or stop the scroll.
+  const [isInUse, setInUse] = useState(false);
   const [gestures, setGestures] = useState(loaded);
-  if (loaded && !gestures && !isTouched) setGestures(loaded);
-  const touch = (): void => setTouched(true);
-  const release = (): void => startTransition(() => setTouched(false));
+  if (loaded && !gestures && !isInUse) setGestures(loaded);
 
+  const scrolledTo = useRef(0);
+  const release = useDebouncedCallback(() => startTransition(() => setInUse(false)), SETTLE_TIME);
+
+  function hold(): void {
+    release.cancel();
+    setInUse(true);
+  }
+
+  function onScroll(offset: number): void {
+    scrolledTo.current = offset;
+    hold();
+    release();
+  }
+
+  if (gestures && props.favourites.length > 0)
+    return <gestures.GestureList {...props} startAt={scrolledTo} />;
   return (
     <View
-      style={frames.card}
-      {...(!gestures && { onTouchStart: touch, onPointerDown: touch })}
-      {...(!gestures && { onTouchEnd: release, onTouchCancel: release, onPointerUp: release })}
+      style={listStyles.fitted}
+      onTouchStart={hold}
+      onPointerDown={hold}
+      onTouchEnd={release}
+      onTouchCancel={release}
+      onPointerUp={release}
     >
-      {gestures ? (
-        <gestures.GestureRows {...props} />
-      ) : (
-        <StillRows
-          {...props}
-          favourites={props.favourites.slice(0, isPainted ? undefined : ROWS_IN_FIRST_FRAME)}
-        />
-      )}
+      <StillList {...props} onScroll={onScroll} />
     </View>
   );
 }

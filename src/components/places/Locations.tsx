@@ -1,16 +1,20 @@
 import { router } from 'expo-router';
-import { memo, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { space } from '@/constants/theme';
+import { useLocationRequest } from '@/lib/hooks/useLocation';
 import { useWords } from '@/lib/hooks/useWords';
-import { usePlaces } from '@/lib/stores/places';
+import { saveFavourite, usePlaces } from '@/lib/stores/places';
 
 import { CurrentLocationRow } from './CurrentLocationRow';
 import { FavouriteList } from './FavouriteList';
 import { EditableFavouriteRow, FavouriteRow } from './FavouriteRow';
 import { FavouritesCaption } from './FavouritesCaption';
+import { LimitNote } from './LimitNote';
+import { LocationProblemNote } from './locationNotes';
+import { PickPlaceButton } from './placeButtons';
 
 interface Props {
   onSwitch: (id: string) => void;
@@ -19,27 +23,40 @@ interface Props {
 export const Locations = memo(function Locations({ onSwitch }: Props): ReactElement {
   const { t } = useWords();
   const favourites = usePlaces((places) => places.favourites);
-  const scrollView = useRef<ScrollView>(null);
+  // Held here, because the list rebuilds its header when the gestures arrive.
+  const location = useLocationRequest();
+  const [wasRefused, setRefused] = useState(false);
   const [isEditing, setEditing] = useState(false);
   const Row = isEditing ? EditableFavouriteRow : FavouriteRow;
 
   return (
     <>
-      <ScrollView ref={scrollView} contentContainerStyle={styles.content}>
-        <CurrentLocationRow onSwitch={onSwitch} />
-        <FavouritesCaption
-          count={favourites.length}
-          isEditing={isEditing}
-          onToggleEditing={() => setEditing(!isEditing)}
-        />
-        {favourites.length > 0 && (
-          <FavouriteList
-            scrollView={scrollView}
-            favourites={favourites}
-            renderRow={(favourite) => <Row favourite={favourite} onSwitch={onSwitch} />}
-          />
-        )}
-      </ScrollView>
+      <FavouriteList
+        favourites={favourites}
+        renderRow={(favourite) => <Row favourite={favourite} onSwitch={onSwitch} />}
+        header={
+          <>
+            <View style={styles.current}>
+              <CurrentLocationRow
+                location={location}
+                onSwitch={onSwitch}
+                onSave={(place) => setRefused(!saveFavourite(place))}
+              />
+              {location.problem && (
+                <LocationProblemNote problem={location.problem}>
+                  <PickPlaceButton />
+                </LocationProblemNote>
+              )}
+              {wasRefused && <LimitNote />}
+            </View>
+            <FavouritesCaption
+              count={favourites.length}
+              isEditing={isEditing}
+              onToggleEditing={() => setEditing(!isEditing)}
+            />
+          </>
+        }
+      />
       <View style={styles.footer}>
         <Button
           primary
@@ -53,6 +70,6 @@ export const Locations = memo(function Locations({ onSwitch }: Props): ReactElem
 });
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.edge },
+  current: { gap: space.gap },
   footer: { padding: space.edge },
 });

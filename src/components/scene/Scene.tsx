@@ -25,14 +25,12 @@ export function Scene({ sky, isAbroad = false, children }: Props): ReactElement 
   const { width, isCramped } = useRoom();
   const zoom = width / WIDTH;
   const palette = skies[sky];
-  const backdrop = {
-    backgroundColor: palette.sky[0],
-    bottom: Math.round((GROUND - HEIGHT) * zoom) - space.xs,
-  };
+  const bottom = Math.round((GROUND - HEIGHT) * zoom) - space.xs;
 
   return (
     <View style={{ paddingBottom: Math.round((GROUND - TEXT_FLOOR) * zoom) - space.xs }}>
-      <FadeIn subject={sky} aria-hidden style={[styles.backdrop, backdrop]}>
+      <FadeIn subject={sky} aria-hidden style={[styles.backdrop, { bottom }]}>
+        <View style={[styles.zenith, { backgroundColor: palette.sky[0] }]} />
         {/* Enlarged text would run into the sun and the clouds. */}
         <Picture palette={palette} width={width} isAbroad={isAbroad} isSkyBare={isCramped} />
       </FadeIn>
@@ -43,7 +41,8 @@ export function Scene({ sky, isAbroad = false, children }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   // Far enough up to fill a pull to refresh as well.
-  backdrop: { position: 'absolute', top: -700, left: 0, right: 0, justifyContent: 'flex-end' },
+  backdrop: { position: 'absolute', top: -700, left: 0, right: 0 },
+  zenith: { flex: 1, marginBottom: -1 },
   content: {
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -1,37 +1,37 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAfterPaint } from '@/lib/hooks/useAfterPaint';
-
-import { frames } from './frames';
-import { SkeletonCards } from './Skeleton';
+import { space } from '@/constants/theme';
+import { useLastPainted } from '@/lib/hooks/useAfterPaint';
 
 interface Props {
   /** What the cards are about. Those of an earlier subject are never shown. */
   subject: string;
-  heights: number[];
   children: ReactNode;
 }
 
-/** A screen's lower cards. They start as a skeleton, so that the top need not wait for them. */
-export function LaterCards({ subject, heights, children }: Props): ReactElement {
-  const isPainted = useAfterPaint();
-  const isBehind = useDeferredValue(subject) !== subject;
-  // Hiding the old cards is far quicker than taking them apart.
-  const oldCards = useDeferredValue(children);
+const Held = memo(
+  function Held({ children }: { isHeld: boolean; children: ReactNode }): ReactNode {
+    return children;
+  },
+  (_, next) => next.isHeld,
+);
 
+/** Cards that are drawn one frame after those above them, which therefore need not wait. */
+export function LaterCards({ subject, children }: Props): ReactElement | null {
+  const painted = useLastPainted(subject);
+  if (painted === undefined) return null;
+
+  // Hiding the old cards is far quicker than taking them apart.
+  const isBehind = painted !== subject;
   return (
-    <>
-      {(isBehind || !isPainted) && <SkeletonCards heights={heights} />}
-      {isPainted && (
-        <View style={[frames.stack, isBehind && styles.hidden]}>
-          {isBehind ? oldCards : children}
-        </View>
-      )}
-    </>
+    <View style={isBehind ? styles.hidden : styles.cards}>
+      <Held isHeld={isBehind}>{children}</Held>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  cards: { gap: space.gap },
   hidden: { display: 'none' },
 });

@@ -5,12 +5,12 @@ import { colors, space, type ColorName } from '@/constants/theme';
 
 import { frames } from './frames';
 import { Icon, type IconName } from './Icon';
-import { spoken } from './Phrase';
 import { Text } from './Text';
 import { useRoom } from './useRoom';
 
 interface Props {
   text: string;
+  /** For a lasting state. A note without one answers an action, and is announced. */
   title?: string;
   icon?: IconName;
   color?: ColorName;
@@ -29,7 +29,7 @@ export function Note({
   const { isCramped } = useRoom();
   // Phones do not announce an alert by its role, as browsers do.
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(spoken(title, text));
+    if (!title) AccessibilityInfo.announceForAccessibility(text);
   }, [title, text]);
 
   return (

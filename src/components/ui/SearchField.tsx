@@ -15,6 +15,9 @@ interface Props {
   onChange: (text: string) => void;
 }
 
+// The placeholder cannot wrap, so it must fit a small phone's line.
+const MAX_SCALE = 1.7;
+
 export function SearchField({ label, value, onChange }: Props): ReactElement {
   const { t } = useWords();
   const [isFocused, setFocused] = useState(false);
@@ -36,7 +39,7 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
         keyboardAppearance="dark"
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}
-        maxFontSizeMultiplier={typeScale.body.maxScale}
+        maxFontSizeMultiplier={MAX_SCALE}
         style={styles.input}
       />
       {value !== '' && (
@@ -65,7 +68,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: size.touch,
     fontFamily: fonts.regular,
-    fontSize: typeScale.body.size * browserTextScale,
+    fontSize: typeScale.body.size * Math.min(browserTextScale, MAX_SCALE),
     color: colors.text,
     // The field's own border shows the focus.
     outlineStyle: 'solid',

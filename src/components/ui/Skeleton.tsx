@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
-import { colors, radius, space } from '@/constants/theme';
+import { colors, radius, size, space } from '@/constants/theme';
 import { useWords } from '@/lib/hooks/useWords';
 
 import { frames } from './frames';
@@ -29,7 +29,7 @@ export function SkeletonCards({
       {heights.map((height, position) => (
         <View key={position} style={[frames.card, styles.card, { height }]}>
           <Bone width="42%" height={14} />
-          <View style={styles.content} />
+          {height > size.touch * 2 && <View style={styles.content} />}
         </View>
       ))}
     </View>
@@ -38,6 +38,6 @@ export function SkeletonCards({
 
 const styles = StyleSheet.create({
   bone: { borderRadius: radius.tile, backgroundColor: colors.track },
-  card: { gap: space.sm, padding: space.card },
+  card: { justifyContent: 'center', gap: space.sm, padding: space.card },
   content: { flex: 1, borderRadius: radius.tile, backgroundColor: colors.raised },
 });

@@ -51,7 +51,7 @@ const inks = stylePerToken(colors, (color) => ({ color }));
 
 const sizes = stylePerToken(typeScale, ({ size, line, maxScale }) => {
   const scale = Math.min(browserTextScale, maxScale);
-  return { fontSize: size * scale, lineHeight: line * scale, flexShrink: 1 };
+  return { fontSize: size * scale, lineHeight: line * scale, flexShrink: 1, minWidth: 0 };
 });
 
 const styles = StyleSheet.create({

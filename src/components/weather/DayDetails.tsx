@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { frames } from '@/components/ui/frames';
 import { FadeIn } from '@/components/ui/motion';
 import { Text } from '@/components/ui/Text';
+import { useRoom } from '@/components/ui/useRoom';
 import { space } from '@/constants/theme';
 import { useWords } from '@/lib/hooks/useWords';
 import { MISSING } from '@/lib/i18n/formats';
@@ -23,6 +24,7 @@ export function DayDetails({
   day: WeatherDay;
 }): ReactElement {
   const words = useWords();
+  const { isCramped } = useRoom();
   const sunTimes = (['sunrise', 'sunset'] as const).map((event) => {
     const time = day[event];
     return `${words.t(`weather.${event}`)} ${time === null ? MISSING : localTime(time, zone)}`;
@@ -32,7 +34,9 @@ export function DayDetails({
     <FadeIn testID="day-details">
       <View style={styles.summary}>
         <View style={frames.spread}>
-          <Text bold>{conditionName(words, day.code)}</Text>
+          <Text size={isCramped ? 'small' : 'body'} bold>
+            {conditionName(words, day.code)}
+          </Text>
           <Text size="small">{highAndLow(words, day).join(' · ')}</Text>
         </View>
         <Text size="small" color="muted">

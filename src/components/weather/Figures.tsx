@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useRoom } from '@/components/ui/useRoom';
 import { colors, radius, space, swatches, type Swatch } from '@/constants/theme';
+import { uvLevel } from '@/lib/air/uv';
 import { verdictOf } from '@/lib/air/verdict';
 import { useAir, useAirMoment } from '@/lib/hooks/useAir';
 import { useToday } from '@/lib/hooks/useClock';
@@ -51,7 +52,7 @@ function AirFigures({ place }: { place: Place }): ReactElement {
         value={t('uv.figure', { value: format.whole(uv) })}
         caption={uvLevelName(t, uv)}
         swatch={uvSwatch(uv)}
-        hasLongWords
+        hasLongWords={uvLevel(uv) === 'extreme'}
       />
     </>
   );

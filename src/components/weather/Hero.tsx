@@ -56,6 +56,11 @@ export function Hero({ place, forecast, weather, day }: Props): ReactElement {
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', alignSelf: 'stretch', gap: space.xxs },
   // The padding balances the degree sign, so that the digits look centred.
-  temperature: { fontFamily: fonts.thin, paddingLeft: space.lg, letterSpacing: -3 },
+  temperature: {
+    fontFamily: fonts.thin,
+    paddingLeft: space.xl,
+    paddingRight: space.sm,
+    letterSpacing: -3,
+  },
   condition: { alignItems: 'center', maxWidth: '100%' },
 });

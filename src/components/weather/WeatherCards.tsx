@@ -20,7 +20,6 @@ import { HourlyCard } from './HourlyCard';
 import { LastYearCard } from './LastYearCard';
 import { OutlookCard } from './OutlookCard';
 import { Readings } from './Readings';
-import { CARD_HEIGHTS } from './WeatherSkeleton';
 
 interface Props {
   place: Place;
@@ -48,14 +47,16 @@ export const WeatherCards = memo(function WeatherCards({
         {!currentHour && <OutOfDate lastHour={hour.time} zone={forecast.zone} />}
         <Readings weather={weather} />
         <LastLocationNote />
+        <LaterCards subject={placeKey(place)}>
+          {currentHour && <HourlyCard forecast={forecast} hour={hour} weather={weather} />}
+          <Figures place={place} />
+          {currentHour && day && <LastYearCard place={place} today={day} />}
+          <LaterCards subject={placeKey(place)}>
+            {currentHour && <OutlookCard forecast={forecast} today={date} />}
+            <CreditLink source="openMeteo" wording={t('weather.credit')} />
+          </LaterCards>
+        </LaterCards>
       </View>
-      <LaterCards subject={placeKey(place)} heights={CARD_HEIGHTS}>
-        {currentHour && <HourlyCard forecast={forecast} hour={hour} weather={weather} />}
-        <Figures place={place} />
-        {currentHour && day && <LastYearCard place={place} today={day} />}
-        {currentHour && <OutlookCard forecast={forecast} today={date} />}
-        <CreditLink source="openMeteo" wording={t('weather.credit')} />
-      </LaterCards>
     </>
   );
 });

@@ -11,7 +11,7 @@ import type { Place } from '@/lib/places/types';
 import { NEUTRAL_SKY } from '@/lib/weather/sky';
 
 /** The hours, the figures, last year and the days. */
-export const CARD_HEIGHTS = [186, 56, 82, 786];
+const CARD_HEIGHTS = [186, 56, 82, 786];
 
 export function WeatherSkeleton({ place }: { place: Place }): ReactElement {
   return (

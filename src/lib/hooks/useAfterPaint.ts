@@ -13,12 +13,14 @@ export function afterPaint(act: () => void): () => void {
   };
 }
 
+/** The value as it was at the last painted frame; undefined before the first. */
+export function useLastPainted<T extends string | boolean>(value: T): T | undefined {
+  const [painted, setPainted] = useState<T>();
+  useEffect(() => afterPaint(() => startTransition(() => setPainted(value))), [value]);
+  return painted;
+}
+
 /** False until a frame has been painted with `isShown` true. What can wait, waits for this. */
 export function useAfterPaint(isShown: boolean = true): boolean {
-  const [isPainted, setPainted] = useState(false);
-  useEffect(
-    () => (isShown ? afterPaint(() => startTransition(() => setPainted(true))) : undefined),
-    [isShown],
-  );
-  return isPainted;
+  return useLastPainted(isShown) === true;
 }

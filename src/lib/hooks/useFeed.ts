@@ -1,4 +1,10 @@
-import { onlineManager, useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import {
+  onlineManager,
+  useIsRestoring,
+  useQueries,
+  useQuery,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 import { neighboursOf } from '../places/fixes';
@@ -21,9 +27,15 @@ export interface PlaceFeed<T> extends Feed<T> {
 export function useFeed<T>(options: UseQueryOptions<T>): Feed<T> {
   const { data, isError, errorUpdateCount, isFetching, refetch } = useQuery(options);
   const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  const isRestoring = useIsRestoring();
   // A query without data forgets its error while it tries again.
   const hasFailed = data === undefined ? errorUpdateCount > 0 : isError;
-  return { data, isOffline: hasFailed || !isOnline, isFetching, refresh: refetch };
+  return {
+    data,
+    isOffline: hasFailed || !isOnline,
+    isFetching: isFetching || isRestoring,
+    refresh: refetch,
+  };
 }
 
 /** Until a new fix has data of its own, it shows the nearest that is saved. */

@@ -1,4 +1,5 @@
 import { ratesDueAt, REFRESH_GAP } from '../freshness';
+import { RATES_KEY } from '../queries/keys';
 import { refreshWhenDue } from '../queries/schedule';
 import type { RateSet } from '../rates/types';
 
@@ -9,7 +10,7 @@ export function useRates(): Feed<RateSet> {
   const sources = useSources();
   return useFeed<RateSet>({
     ...refreshWhenDue<RateSet>(ratesDueAt, REFRESH_GAP),
-    queryKey: ['rates'],
+    queryKey: RATES_KEY,
     queryFn: () => sources.rates(),
   });
 }

@@ -292,7 +292,7 @@ export const en = {
     },
   },
   rates: {
-    search: 'Search by code or name',
+    search: 'Code or name',
     all: 'All currencies',
     noMatch: 'Try a code such as USD, or part of a name.',
     perDollar: 'UZS per USD',

@@ -68,7 +68,7 @@ export function createFormats(language: Language, unit: Unit): Formats {
     wind: orMissing((kmh) => `${wholeSpeed(kmh, unit)} ${units.speed[unit]}`),
     percent: orMissing((value) => `${number(value)}%`),
     whole: orMissing((value) => number(value)),
-    concentration: orMissing((value) => number(value, value < 9.95 && value % 1 ? 1 : 0)),
+    concentration: orMissing((value) => number(value, value < 10 ? 1 : 0).replace(/\D0$/, '')),
     money: orMissing((value) =>
       number(value, 2).replace(/\B(?=(\d{3})+\D)/g, notation.thousandsMark),
     ),

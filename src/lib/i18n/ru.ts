@@ -182,7 +182,7 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
     scale: 'AQI США',
     figure: 'AQI {{value}}',
     worse: 'Сейчас хуже',
-    worseText: 'AQI выше — среднее за 24 часа, он запаздывает. Советы даны по последним часам.',
+    worseText: 'AQI на шкале — среднее за 24 часа, он запаздывает. Советы даны по последним часам.',
     worseWithoutAqi: 'Это индекс последних часов. Советы даны по нему.',
     improving: 'Улучшается',
     improvingText: 'AQI отражает прошедшие 24 часа. В последние часы воздух чище.',
@@ -316,7 +316,7 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
     },
   },
   rates: {
-    search: 'Поиск по коду или названию',
+    search: 'Код или название',
     all: 'Все валюты',
     noMatch: 'Введите код, например USD, или часть названия.',
     perDollar: 'сум за USD',

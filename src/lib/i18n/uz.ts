@@ -301,7 +301,7 @@ export const uz: Translation = {
     },
   },
   rates: {
-    search: 'Kod yoki nom boʻyicha qidirish',
+    search: 'Kod yoki nom',
     all: 'Barcha valyutalar',
     noMatch: 'USD kabi kodni yoki nomning bir qismini yozib koʻring.',
     perDollar: 'soʻm / USD',

@@ -19,6 +19,8 @@ export async function getJson(
     signal,
     timeout: TIMEOUT,
     responseType: 'text',
+    // A phone would otherwise keep and send the providers' cookies.
+    withCredentials: false,
   });
   if (data.length > LONGEST_ANSWER) throw new Error('The answer is too large to be real');
   return JSON.parse(data);

@@ -1,27 +1,22 @@
-import {
-  useLayoutEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type RefObject,
-} from 'react';
-import { Pressable, StyleSheet, View, type ScrollView } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useAnimatedRef } from 'react-native-reanimated';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
+import { frames } from '@/components/ui/frames';
 import { Icon } from '@/components/ui/Icon';
 import { colors } from '@/constants/theme';
 import type { Favourite } from '@/lib/places/types';
 import { deleteFavourite } from '@/lib/stores/places';
 
 import { reorder } from './reorder';
-import { Grip, rowStyles, type RowsProps } from './StillRows';
+import { Grip, listStyles, type ListProps } from './StillList';
 
-export interface GestureRowsProps extends RowsProps {
-  /** Scrolled when a row is dragged to its edge. */
-  scrollView: RefObject<ScrollView | null>;
+interface Props extends ListProps {
+  /** How far the list that this one replaces was scrolled. */
+  startAt: RefObject<number>;
 }
 
 /** Hidden from screen readers and keyboards, which have the Edit buttons. */
@@ -48,7 +43,7 @@ function SwipeRow({ id, children }: { id: string; children: ReactNode }): ReactE
       onSwipeableOpenStartDrag={() => setSwiped(true)}
       onSwipeableClose={() => setSwiped(false)}
     >
-      <View style={rowStyles.row}>
+      <View style={listStyles.row}>
         <Sortable.Handle style={styles.handle}>
           <Grip testID="grip" />
         </Sortable.Handle>
@@ -61,38 +56,44 @@ function SwipeRow({ id, children }: { id: string; children: ReactNode }): ReactE
 }
 
 /** Drag a grip to reorder; swipe a row left to delete. */
-export function GestureRows({ favourites, renderRow, scrollView }: GestureRowsProps): ReactElement {
-  const scroller = useAnimatedRef<ScrollView>();
-  useLayoutEffect(() => {
-    scroller(scrollView.current);
-  }, [scroller, scrollView]);
+export function GestureList({ header, favourites, renderRow, startAt }: Props): ReactElement {
+  const scroller = useAnimatedRef<Animated.ScrollView>();
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: startAt.current, animated: false });
+  }, [scroller, startAt]);
 
   const renderItem = ({ item }: { item: Favourite }): ReactElement => (
     <SwipeRow id={item.id}>{renderRow(item)}</SwipeRow>
   );
 
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <Sortable.Grid
-        data={favourites}
-        renderItem={renderItem}
-        onDragEnd={({ key, fromIndex, toIndex }) => fromIndex !== toIndex && reorder(key, toIndex)}
-        scrollableRef={scroller}
-        customHandle
-        dragActivationDelay={0}
-        overDrag="vertical"
-        activeItemScale={1}
-        enableActiveItemSnap={false}
-        itemEntering={null}
-        itemExiting={null}
-      />
+    // Around the scroll view, which on Android would otherwise steal a drag.
+    <GestureHandlerRootView style={listStyles.fitted}>
+      <Animated.ScrollView ref={scroller} contentContainerStyle={listStyles.content}>
+        {header}
+        <View style={frames.card}>
+          <Sortable.Grid
+            data={favourites}
+            renderItem={renderItem}
+            onDragEnd={({ key, fromIndex, toIndex }) =>
+              fromIndex !== toIndex && reorder(key, toIndex)
+            }
+            scrollableRef={scroller}
+            customHandle
+            dragActivationDelay={0}
+            overDrag="vertical"
+            activeItemScale={1}
+            enableActiveItemSnap={false}
+            itemEntering={null}
+            itemExiting={null}
+          />
+        </View>
+      </Animated.ScrollView>
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  // Without a style of its own, the root would take all the height there is.
-  root: { flexGrow: 0 },
   handle: { flexDirection: 'row' },
   delete: {
     width: 80,
