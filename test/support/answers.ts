@@ -24,9 +24,9 @@ const extremeFields = (day, zone) => ({
   temperature_2m_min: day.min,
 });
 
-export const forecastAnswer = ({ zone, current, hours, days }) => ({
+export const forecastAnswer = ({ fetchedAt, zone, current, hours, days }) => ({
   ...zoneFields(zone),
-  current: weatherFields(current),
+  current: { time: Math.floor(seconds(fetchedAt)), ...weatherFields(current) },
   hourly: columns(
     hours.map((hour, row) => ({
       time: seconds(hour.time),

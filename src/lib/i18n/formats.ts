@@ -59,7 +59,7 @@ export function createFormats(language: Language, unit: Unit): Formats {
   function placeArea({ name, region = '', country, source }: Place): string {
     const regionNames: Record<string, string> = regions;
     if (source !== 'search') return regionNames[region] ?? '';
-    return [region === name ? '' : region, country].filter(Boolean).join(', ');
+    return [region, country].filter((part) => part && part !== name).join(', ');
   }
 
   return {

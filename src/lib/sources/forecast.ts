@@ -44,6 +44,7 @@ const Answer = v.object({
   ...ZoneFields.entries,
   current: v.nullish(
     v.object({
+      time: UnixTime,
       temperature_2m: Celsius,
       apparent_temperature: Celsius,
       relative_humidity_2m: Percent,
@@ -79,8 +80,9 @@ const Answer = v.object({
 
 type Checked = v.InferOutput<typeof Answer>;
 
-function currentOf({ current }: Checked): Weather | null {
-  if (!current) return null;
+function currentOf({ current }: Checked, fetchedAt: number): Weather | null {
+  // A block from another hour, as a stale proxy may send, must not pass for now.
+  if (!current || Math.abs(current.time - fetchedAt) > HOUR) return null;
   return {
     temp: current.temperature_2m,
     feelsLike: current.apparent_temperature,
@@ -140,5 +142,11 @@ export async function fetchForecast(
   const fetchedAt = Date.now();
   const zone = zoneOf(answer, fetchedAt, answer.hourly.time);
   const hours = hoursOf(answer);
-  return { fetchedAt, zone, current: currentOf(answer), hours, days: daysOf(answer, hours, zone) };
+  return {
+    fetchedAt,
+    zone,
+    current: currentOf(answer, fetchedAt),
+    hours,
+    days: daysOf(answer, hours, zone),
+  };
 }

@@ -55,6 +55,11 @@ describe('the forecast', () => {
     expect(lastStoredHour(forecast)).toBe(forecast.hours.at(-4));
   });
 
+  test('drops a current block that is from another hour', async () => {
+    provideWith(({ current }) => (current.time -= 7200));
+    expect((await fetchForecast(SAMARKAND)).current).toBeNull();
+  });
+
   test('has no sunrise in a polar day or night', async () => {
     provideWith(({ daily }) => {
       daily.sunrise = daily.time;
