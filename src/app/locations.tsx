@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { Sheet } from '@/components/layout/Sheet';
@@ -7,12 +8,18 @@ import { activatePlace } from '@/lib/stores/settings';
 
 export default function LocationsSheet(): ReactElement {
   const { t } = useWords();
+  const navigation = useNavigation();
   const [isDone, setDone] = useState(false);
 
-  const switchTo = useCallback((id: string) => {
-    activatePlace(id);
-    setDone(true);
-  }, []);
+  const switchTo = useCallback(
+    (id: string) => {
+      // A slow position can arrive after the user has gone on to add a place.
+      if (!navigation.isFocused()) return;
+      activatePlace(id);
+      setDone(true);
+    },
+    [navigation],
+  );
 
   return (
     <Sheet title={t('places.title')} isDone={isDone}>

@@ -3,7 +3,17 @@ import { Linking } from 'react-native';
 import { storage } from '../support/storage';
 import { AFTERNOON, cacheRows, town, userRows } from '../support/storedRows';
 
-import { launch, never, NOTHING_SAVED, says, shows, sources, tap, temperature } from './phone';
+import {
+  launch,
+  never,
+  NOTHING_SAVED,
+  says,
+  shows,
+  sources,
+  tap,
+  temperature,
+  wait,
+} from './phone';
 
 const IN_TASHKENT = { lat: 41.31, lon: 69.28 };
 const rows = { ...userRows([], { fixes: [IN_TASHKENT] }), ...cacheRows([IN_TASHKENT], AFTERNOON) };
@@ -114,3 +124,23 @@ test.each(['lapsed', 'off'])(
     expect(shows('Showing your last known location')).toBe(false);
   },
 );
+
+test('the star saves where the phone is now, not an old fix', async () => {
+  await launch({ rows: userRows([town('Nukus')], { fixes: [IN_TASHKENT] }), path: '/locations' });
+  expect(shows('Last known: Tashkent')).toBe(true);
+  moveTo(39.77, 64.43);
+  await tap('Add the current location to favourites');
+  expect(storage.dataOf('sabo/places').favourites[1].name).toBe('Bukhara');
+});
+
+test('a position that arrives after the user has gone on changes nothing', async () => {
+  sources.locate.mockImplementation(
+    () => new Promise((answer) => setTimeout(answer, 3000, { position: IN_TASHKENT })),
+  );
+  await launch({ rows: userRows([town('Nukus')]), path: '/locations' });
+  await tap(/^Current location/);
+  await tap('Add place');
+  await wait(4000);
+  await tap('Close');
+  expect(says(/^Nukus.*Shown now/)).toBe(true);
+});

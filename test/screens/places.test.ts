@@ -42,6 +42,17 @@ test('Edit moves and deletes with no gesture', async () => {
   expect(says('Termez, change place')).toBe(true);
 });
 
+test('a double tap on a bin does not delete the row that moves under it', async () => {
+  await launch({ rows: userRows(PLACES), path: '/locations' });
+  await tap('Edit');
+  await tap('Delete Nukus');
+  await tap('Delete Samarkand');
+  expect(savedNames()).toEqual(['Samarkand', 'Termez']);
+  await wait(SECOND);
+  await tap('Delete Samarkand');
+  expect(savedNames()).toEqual(['Termez']);
+});
+
 test('a 21st place is refused with a message, but one of the 20 becomes active', async () => {
   await launch({ rows: userRows(someTowns(20), { activePlaceId: 'id-5' }), path: '/add-place' });
   await tap('Andijan');

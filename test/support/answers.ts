@@ -24,7 +24,7 @@ const extremeFields = (day, zone) => ({
   temperature_2m_min: day.min,
 });
 
-export const forecastAnswer = ({ fetchedAt, zone, current, hours, days }) => ({
+const forecastAnswer = ({ fetchedAt, zone, current, hours, days }) => ({
   ...zoneFields(zone),
   current: { time: Math.floor(seconds(fetchedAt)), ...weatherFields(current) },
   hourly: columns(
@@ -45,7 +45,7 @@ export const forecastAnswer = ({ fetchedAt, zone, current, hours, days }) => ({
   ),
 });
 
-export const pastDayAnswer = (day, zone) => ({
+const pastDayAnswer = (day, zone) => ({
   ...zoneFields(zone),
   daily: columns([extremeFields(day, zone)]),
 });
@@ -65,7 +65,7 @@ const renamed = (values, prefix) =>
     Object.entries(values).map(([name, value]) => [prefix + AIR_NAMES[name], value]),
   );
 
-export const airAnswer = ({ zone, hours }) => ({
+const airAnswer = ({ zone, hours }) => ({
   ...zoneFields(zone),
   hourly: columns(
     hours.map((hour) => ({
@@ -78,7 +78,7 @@ export const airAnswer = ({ zone, hours }) => ({
   ),
 });
 
-export const searchAnswer = (places) => ({
+const searchAnswer = (places) => ({
   generationtime_ms: 0.5,
   ...(places.length > 0 && {
     results: places.map((place) => ({
@@ -93,7 +93,7 @@ export const searchAnswer = (places) => ({
   }),
 });
 
-export const ratesAnswer = ({ rateDate, rows }) =>
+const ratesAnswer = ({ rateDate, rows }) =>
   rows.map((row) => ({
     Ccy: row.code,
     CcyNm_UZ: row.nameUz.replaceAll('ʻ', '‘'),

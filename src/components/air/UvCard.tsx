@@ -53,10 +53,12 @@ export function UvCard({ moment }: { moment: ShownAirMoment }): ReactElement {
           {t('uv.protect')}
           {isNarrow ? '\n' : ' '}
           <Text bold>{localTimeSpan(protection, zone)}</Text>
-          {'\n'}
-          <Text size="small" color="muted">
-            {t(isFierce ? 'uv.stayIn' : 'uv.takeCare')}
-          </Text>
+          {hour.time <= protection.to && (
+            <Text
+              size="small"
+              color="muted"
+            >{`\n${t(isFierce ? 'uv.stayIn' : 'uv.takeCare')}`}</Text>
+          )}
         </Remark>
       )}
     </Card>

@@ -7,6 +7,6 @@ import { space } from '@/constants/theme';
 /** A screen with no header, whose sky runs on under the status bar. */
 export function SceneScreen({ children }: { children: ReactNode }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  const clearOfTheBars = { paddingTop: top + space.xl, paddingBottom: bottom + space.edge };
+  const clearOfTheBars = { paddingTop: top, paddingBottom: bottom + space.edge };
   return <ScrollView contentContainerStyle={clearOfTheBars}>{children}</ScrollView>;
 }

@@ -34,18 +34,19 @@ export function CurrentLocationRow({ location, onSwitch, onSave }: Props): React
   const { request, isLocating } = location;
   const isActive = useIsActive(CURRENT) && fix !== undefined;
 
-  const withPosition = (act: (position: Coordinates) => void): void =>
-    fix ? act(fix) : request(act);
+  const follow = (): void => onSwitch(CURRENT);
+  const save = (position: Coordinates): void => onSave(placeOfFix(position));
   const isSaved = fix !== undefined && favouriteAt(favourites, fix) !== undefined;
-  const whereabouts = fix ? format.placeName(namedForSaving(placeOfFix(fix))) : t('location.use');
-  const detail = isLocating ? t('location.locating') : whereabouts;
+  const name = fix && format.placeName(namedForSaving(placeOfFix(fix)));
+  const whereabouts = name && !isActive ? t('location.lastKnown', { name }) : name;
+  const detail = isLocating ? t('location.locating') : (whereabouts ?? t('location.use'));
 
   return (
     <View style={[frames.card, !isCramped && styles.row]}>
       <Touchable
         label={spoken(t('places.current'), detail, isActive && t('places.active'))}
         disabled={isLocating}
-        onPress={() => withPosition(() => onSwitch(CURRENT))}
+        onPress={() => (fix ? follow() : request(follow))}
         style={[frames.listRow, !isCramped && frames.fill]}
       >
         {!isCramped && <Icon name="navigate" size={20} color="accent" />}
@@ -55,7 +56,8 @@ export function CurrentLocationRow({ location, onSwitch, onSave }: Props): React
         icon={isSaved ? 'star' : 'star-outline'}
         color={isSaved ? 'accent' : 'muted'}
         label={t(isSaved ? 'places.saved' : 'places.saveCurrent')}
-        onPress={() => withPosition((position) => onSave(placeOfFix(position)))}
+        // No fix is taken while a favourite is active, so the last one may be weeks old.
+        onPress={() => (isActive ? save(fix) : request(save))}
       />
     </View>
   );

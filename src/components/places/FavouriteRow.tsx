@@ -14,7 +14,7 @@ import { useClock } from '@/lib/hooks/useClock';
 import { useSavedForecast } from '@/lib/hooks/useForecast';
 import { useWords } from '@/lib/hooks/useWords';
 import type { Favourite } from '@/lib/places/types';
-import { deleteFavourite, usePlaces } from '@/lib/stores/places';
+import { usePlaces } from '@/lib/stores/places';
 import { weatherAt } from '@/lib/weather/outlook';
 
 import { PlaceName } from './PlaceName';
@@ -56,8 +56,13 @@ export function FavouriteRow({ favourite, onSwitch }: Props): ReactElement {
   );
 }
 
+interface EditableProps {
+  favourite: Favourite;
+  onDelete: (id: string) => void;
+}
+
 /** Moving and deleting with no gesture. */
-export function EditableFavouriteRow({ favourite }: Props): ReactElement {
+export function EditableFavouriteRow({ favourite, onDelete }: EditableProps): ReactElement {
   const isActive = useIsActive(favourite.id);
   const { t, format } = useWords();
   const favourites = usePlaces((places) => places.favourites);
@@ -85,7 +90,7 @@ export function EditableFavouriteRow({ favourite }: Props): ReactElement {
           icon="trash-outline"
           color="down"
           label={t('places.delete', { name })}
-          onPress={() => deleteFavourite(id)}
+          onPress={() => onDelete(id)}
         />
       </View>
     </View>

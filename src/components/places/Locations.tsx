@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useThrottledCallback } from 'use-debounce';
 
 import { Button } from '@/components/ui/Button';
 import { space } from '@/constants/theme';
 import { useLocationRequest } from '@/lib/hooks/useLocation';
 import { useWords } from '@/lib/hooks/useWords';
-import { saveFavourite, usePlaces } from '@/lib/stores/places';
+import { deleteFavourite, saveFavourite, usePlaces } from '@/lib/stores/places';
 
 import { CurrentLocationRow } from './CurrentLocationRow';
 import { FavouriteList } from './FavouriteList';
@@ -20,6 +21,8 @@ interface Props {
   onSwitch: (id: string) => void;
 }
 
+const DOUBLE_TAP_TIME = 400;
+
 export const Locations = memo(function Locations({ onSwitch }: Props): ReactElement {
   const { t } = useWords();
   const favourites = usePlaces((places) => places.favourites);
@@ -27,13 +30,20 @@ export const Locations = memo(function Locations({ onSwitch }: Props): ReactElem
   const location = useLocationRequest();
   const [wasRefused, setRefused] = useState(false);
   const [isEditing, setEditing] = useState(false);
-  const Row = isEditing ? EditableFavouriteRow : FavouriteRow;
+  // The second half of a double tap would land on the row that has moved under the finger.
+  const deleteOnce = useThrottledCallback(deleteFavourite, DOUBLE_TAP_TIME, { trailing: false });
 
   return (
     <>
       <FavouriteList
         favourites={favourites}
-        renderRow={(favourite) => <Row favourite={favourite} onSwitch={onSwitch} />}
+        renderRow={(favourite) =>
+          isEditing ? (
+            <EditableFavouriteRow favourite={favourite} onDelete={deleteOnce} />
+          ) : (
+            <FavouriteRow favourite={favourite} onSwitch={onSwitch} />
+          )
+        }
         header={
           <>
             <View style={styles.current}>

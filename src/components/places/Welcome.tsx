@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SceneScreen } from '@/components/layout/SceneScreen';
 import { Scene } from '@/components/scene/Scene';
@@ -12,13 +12,17 @@ import { useWords } from '@/lib/hooks/useWords';
 
 import { PlaceChoice } from './PlaceChoice';
 
+const HEIGHT_FOR_THE_LOGO = 760;
+
 export function Welcome(): ReactElement {
+  // On a short phone, the logo would push "Pick a place" out of sight.
+  const isTall = useWindowDimensions().height >= HEIGHT_FOR_THE_LOGO;
   const { t } = useWords();
   return (
     <SceneScreen>
       <Scene sky="dawn">
-        <View style={styles.brand}>
-          <Logo size={72} />
+        <View style={[styles.brand, isTall && styles.airy]}>
+          {isTall && <Logo size={72} />}
           <Text role="heading" size="gauge" color="white" bold>
             {t('app.name')}
           </Text>
@@ -41,6 +45,7 @@ export function Welcome(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  brand: { alignItems: 'center', alignSelf: 'stretch', gap: space.xs, paddingVertical: space.xl },
+  brand: { alignItems: 'center', alignSelf: 'stretch', gap: space.xs, paddingBottom: space.xl },
+  airy: { paddingTop: 2 * space.xl },
   step: { paddingTop: space.lg },
 });

@@ -39,9 +39,10 @@ export function LastLocationNote(): ReactElement | null {
 
 function RenewalNote({ problem }: { problem: LocationProblem }): ReactElement {
   const { t } = useWords();
-  const { request, isLocating } = useLocationRequest();
+  // A refusal says more than the silent check that follows the system's dialog.
+  const { request, isLocating, problem: refusal } = useLocationRequest();
   return (
-    <LocationProblemNote problem={problem} title={t('location.showingLast')}>
+    <LocationProblemNote problem={refusal ?? problem} title={t('location.showingLast')}>
       <LocateButton isLocating={isLocating} onPress={() => request()} />
       <PickPlaceButton />
     </LocationProblemNote>

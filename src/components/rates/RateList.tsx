@@ -26,7 +26,7 @@ export const RateList = memo(function RateList({ rows, query, onRefresh }: Props
     ? [{ items: matches }]
     : [
         { items: rates.filter(isPinned) },
-        { caption: t('rates.all'), items: rates.filter((rate) => !isPinned(rate)) },
+        { caption: t('rates.others'), items: rates.filter((rate) => !isPinned(rate)) },
       ];
 
   return (

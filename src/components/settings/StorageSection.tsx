@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { frames } from '@/components/ui/frames';
@@ -12,9 +13,11 @@ import { clearCachedData } from '@/lib/storage/queryRows';
 
 export function StorageSection(): ReactElement {
   const { t } = useWords();
-  const { mutate, isSuccess, isError } = useMutation({
+  const { mutate, reset, isSuccess, isError } = useMutation({
     mutationFn: (_: void, { client }) => clearCachedData(client),
   });
+
+  useFocusEffect(reset);
 
   return (
     <>

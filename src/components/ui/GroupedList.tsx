@@ -7,7 +7,7 @@ import { colors, radius, space } from '@/constants/theme';
 import { frames } from './frames';
 import { Caption } from './Section';
 
-export interface Group<T> {
+interface Group<T> {
   caption?: string;
   items: T[];
 }

@@ -46,6 +46,8 @@ export function TouchableFigures({
     >
       <View
         role="img"
+        // Flattened away, it would leave its texts to be spoken after the label.
+        collapsable={false}
         aria-label={label}
         testID={testID}
         style={[styles.target, styles.frame, style]}

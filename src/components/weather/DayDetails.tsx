@@ -24,7 +24,7 @@ export function DayDetails({
   day: WeatherDay;
 }): ReactElement {
   const words = useWords();
-  const { isCramped } = useRoom();
+  const { isNarrow, isCramped } = useRoom();
   const sunTimes = (['sunrise', 'sunset'] as const).map((event) => {
     const time = day[event];
     return `${words.t(`weather.${event}`)} ${time === null ? MISSING : localTime(time, zone)}`;
@@ -40,7 +40,7 @@ export function DayDetails({
           <Text size="small">{highAndLow(words, day).join(' · ')}</Text>
         </View>
         <Text size="small" color="muted">
-          {sunTimes.join(' · ')}
+          {sunTimes.join(isNarrow ? '\n' : ' · ')}
         </Text>
       </View>
       <HourStrip hours={hoursOn(day.date, hours, zone)} zone={zone} openAt={MORNING} />

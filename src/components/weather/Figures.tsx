@@ -37,6 +37,7 @@ function AirFigures({ place }: { place: Place }): ReactElement {
   const now = moment?.isOutOfDate ? undefined : moment;
   const verdict = now && verdictOf(now);
   const aqi = verdict?.aqi ?? null;
+  const isWorse = verdict?.trend === 'worse';
   const uv = now?.hour.uv ?? null;
 
   return (
@@ -44,7 +45,8 @@ function AirFigures({ place }: { place: Place }): ReactElement {
       <Figure
         leadsTo="/air"
         value={t('air.figure', { value: format.whole(aqi) })}
-        caption={verdict?.trend === 'worse' ? t('air.worse') : airLevelName(t, aqi, 'short')}
+        caption={isWorse ? t('air.worse') : airLevelName(t, aqi, 'short')}
+        detail={isWorse ? airLevelName(t, verdict.leadingIndex, 'short') : undefined}
         swatch={airSwatch(verdict?.leadingIndex ?? null)}
       />
       <Figure
@@ -69,7 +71,7 @@ function DollarFigure(): ReactElement {
       leadsTo="/rates"
       value={format.money(dollar && dollar.rate / dollar.nominal)}
       caption={t('rates.perDollar')}
-      date={data && data.rateDate !== today ? format.day(data.rateDate) : undefined}
+      detail={data && data.rateDate !== today ? format.day(data.rateDate) : undefined}
       swatch={dollar ? swatches.accent : swatches.grey}
     />
   );
@@ -79,7 +81,7 @@ interface FigureProps {
   leadsTo: '/air' | '/rates';
   value: string;
   caption: string;
-  date?: string;
+  detail?: string;
   swatch: Swatch;
   hasLongWords?: boolean;
 }
@@ -88,7 +90,7 @@ function Figure({
   leadsTo,
   value,
   caption,
-  date,
+  detail,
   swatch: { fill, outline },
   hasLongWords,
 }: FigureProps): ReactElement {
@@ -99,7 +101,7 @@ function Figure({
   };
   return (
     <Touchable
-      label={spoken(value, caption, date)}
+      label={spoken(value, caption, detail)}
       onPress={() => router.navigate(leadsTo)}
       style={[
         styles.figure,
@@ -112,7 +114,7 @@ function Figure({
         {value}
       </Text>
       <Text size="caption" color="muted" centered>
-        {date ? `${caption}\n${date}` : caption}
+        {detail ? `${caption}\n${detail}` : caption}
       </Text>
     </Touchable>
   );

@@ -64,7 +64,7 @@ export const HourCell = memo(function HourCell({
         <InlineIcon name="wind" />
         {` ${format.speed(hour.windKmh)}\n`}
         <InlineIcon name="water-outline" />
-        {format.percent(hour.humidity)}
+        {` ${format.percent(hour.humidity)}`}
       </Text>
     </Phrase>
   );

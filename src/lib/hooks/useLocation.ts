@@ -33,7 +33,7 @@ export function useSilentFix(): LocationProblem | undefined {
 }
 
 export interface LocationRequest {
-  /** `onFound` is skipped when the user has left for another screen meanwhile. */
+  /** `onFound` is skipped when the component is gone by then. */
   request(onFound?: (position: Coordinates) => void): void;
   isLocating: boolean;
   problem: LocationProblem | undefined;

@@ -66,6 +66,7 @@ export const en = {
     locating: 'Finding your location…',
     purpose: 'Your location is used only to get the weather.',
     openSettings: 'Open system settings',
+    lastKnown: 'Last known: {{name}}',
     showingLast: 'Showing your last known location',
     problem: {
       denied: 'Sabo was not allowed to use your location. You can pick a place instead.',
@@ -279,7 +280,7 @@ export const en = {
     title: 'UV index',
     figure: 'UV {{value}}',
     peak: 'peak {{value}} at {{time}}',
-    protect: 'Protect your skin',
+    protect: 'Protect your skin today',
     notNeeded: 'No protection needed today',
     takeCare: 'Seek shade around midday. Wear a shirt, a hat and sunscreen.',
     stayIn: 'Stay in around midday. Shade, a shirt, a hat and sunscreen are essential.',
@@ -293,7 +294,7 @@ export const en = {
   },
   rates: {
     search: 'Code or name',
-    all: 'All currencies',
+    others: 'Other currencies',
     noMatch: 'Try a code such as USD, or part of a name.',
     perDollar: 'UZS per USD',
     rose: 'rose by {{amount}}',

@@ -52,7 +52,7 @@ export const uz: Translation = {
     nothingSaved: 'Hali saqlangan maʼlumot yoʻq. Yuklash uchun internetga ulaning',
     loadsByItself: 'Aloqa tiklangach, maʼlumotlar oʻzi yuklanadi.',
     outOfDate: 'Saqlangan maʼlumotlar eskirgan',
-    lastSavedHour: 'Bu oxirgi saqlangan soat: {{time}}.',
+    lastSavedHour: 'Oxirgi maʼlumot: {{time}}.',
   },
   trouble: {
     crashTitle: 'Xatolik yuz berdi',
@@ -68,8 +68,9 @@ export const uz: Translation = {
   location: {
     use: 'Joylashuvimdan foydalanish',
     locating: 'Joylashuv aniqlanmoqda…',
-    purpose: 'Joylashuv faqat ob-havoni olish uchun ishlatiladi.',
+    purpose: 'Joylashuv faqat ob-havo maʼlumotini olish uchun ishlatiladi.',
     openSettings: 'Qurilma sozlamalarini ochish',
+    lastKnown: 'Oxirgi marta: {{name}}',
     showingLast: 'Oxirgi aniqlangan joylashuv koʻrsatilmoqda',
     problem: {
       denied: 'Joylashuvdan foydalanishga ruxsat berilmadi. Joyni oʻzingiz tanlashingiz mumkin.',
@@ -168,10 +169,10 @@ export const uz: Translation = {
     figure: 'AQI {{value}}',
     worse: 'Hozir yomonroq',
     worseText:
-      'Yuqoridagi AQI 24 soatlik oʻrtacha qiymat, u kechikadi. Tavsiyalar soʻnggi soatlarga asoslangan.',
-    worseWithoutAqi: 'Bu soʻnggi soatlar indeksi. Tavsiyalar unga asoslangan.',
+      'Yuqoridagi AQI 24 soatlik oʻrtacha qiymat, u kechikadi. Tavsiyalar oxirgi soatlarga asoslangan.',
+    worseWithoutAqi: 'Bu oxirgi soatlar indeksi. Tavsiyalar unga asoslangan.',
     improving: 'Yaxshilanmoqda',
-    improvingText: 'AQI oʻtgan 24 soatni aks ettiradi. Soʻnggi soatlarda havo tozaroq.',
+    improvingText: 'AQI oʻtgan 24 soatni aks ettiradi. Oxirgi soatlarda havo tozaroq.',
     mainly: {
       pm25: 'Asosan mayda zarrachalar, PM2.5',
       pm10: 'Asosan yirik zarrachalar, PM10',
@@ -210,7 +211,7 @@ export const uz: Translation = {
     moderate: {
       name: 'Oʻrtacha',
       everyone: 'Koʻpchilik odatdagidek koʻchaga chiqishi mumkin.',
-      sensitive: 'Juda sezgir boʻlsangiz, yoʻtal yoki hansirashda yuklamani kamaytiring.',
+      sensitive: 'Juda sezgir boʻlsangiz, yoʻtal yoki hansirash boʻlganda kamroq zoʻriqing.',
     },
     sensitive: {
       name: 'Sezgir guruhlar uchun zararli',
@@ -288,7 +289,7 @@ export const uz: Translation = {
     title: 'Ultrabinafsha indeksi',
     figure: 'UB {{value}}',
     peak: '{{time}} da {{value}} gacha',
-    protect: 'Teringizni himoyalang',
+    protect: 'Bugun teringizni himoyalang',
     notNeeded: 'Bugun himoya shart emas',
     takeCare: 'Tush payti soyada yuring. Yopiq kiyim, bosh kiyim va quyosh kremidan foydalaning.',
     stayIn: 'Tush payti koʻchaga chiqmang. Soya, yopiq kiyim, bosh kiyim va quyosh kremi shart.',
@@ -302,7 +303,7 @@ export const uz: Translation = {
   },
   rates: {
     search: 'Kod yoki nom',
-    all: 'Barcha valyutalar',
+    others: 'Boshqa valyutalar',
     noMatch: 'USD kabi kodni yoki nomning bir qismini yozib koʻring.',
     perDollar: 'soʻm / USD',
     rose: '{{amount}} ga oshdi',
@@ -321,7 +322,7 @@ export const uz: Translation = {
     about: 'Ilova haqida',
     version: 'Versiya {{version}}',
     privacy:
-      'Joylashuvingiz taxminan bir kilometrgacha yaxlitlanadi va faqat ob-havo bilan havo sifatini olish uchun Open-Meteo xizmatiga yuboriladi. Fon rejimida u aniqlanmaydi. Ilovada akkaunt ham, kuzatuv ham yoʻq.',
+      'Joylashuvingiz taxminan bir kilometrgacha yaxlitlanadi va faqat ob-havo bilan havo sifatini koʻrsatish uchun Open-Meteo xizmatiga yuboriladi. Fon rejimida u aniqlanmaydi. Ilovada akkaunt ham, kuzatuv ham yoʻq.',
     sources: 'Maʼlumot manbalari',
     changes:
       'Sabo qiymatlarni yaxlitlaydi va birliklarni oʻgiradi. Shaharlar saralab olingan, nomlari tahrirlangan.',

@@ -20,7 +20,7 @@ export function isSamePlace(a: Coordinates, b: Coordinates): boolean {
 }
 
 /** Treats the ground as flat, which is exact enough over the tens of kilometres compared here. */
-export function distanceKm(a: Coordinates, b: Coordinates): number {
+function distanceKm(a: Coordinates, b: Coordinates): number {
   const eastward = (a.lon - b.lon) * Math.cos((((a.lat + b.lat) / 2) * Math.PI) / 180);
   return Math.hypot(a.lat - b.lat, eastward) * KM_PER_DEGREE;
 }
