@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AirCards } from '@/components/air/AirCards';
 import { PlaceScreen } from '@/components/layout/PlaceScreen';
@@ -17,11 +17,11 @@ export default function AirTab(): ReactElement {
   return place ? <AirAt place={place} /> : <NoPlace />;
 }
 
-function AirAt({ place }: { place: Place }): ReactElement {
+const AirAt = memo(function AirAt({ place }: { place: Place }): ReactElement {
   const feed = useAir(place);
   return (
     <PlaceScreen feed={feed} skeleton={<SkeletonCards heights={CARD_HEIGHTS} />}>
       {feed.data && <AirCards place={feed.place} series={feed.data} />}
     </PlaceScreen>
   );
-}
+});

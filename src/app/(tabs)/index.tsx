@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { PlaceScreen } from '@/components/layout/PlaceScreen';
 import { useLagWhileHidden } from '@/components/layout/TabPage';
@@ -14,11 +14,11 @@ export default function WeatherTab(): ReactElement {
   return place ? <WeatherAt place={place} /> : <NoPlace />;
 }
 
-function WeatherAt({ place }: { place: Place }): ReactElement {
+const WeatherAt = memo(function WeatherAt({ place }: { place: Place }): ReactElement {
   const feed = useForecast(place);
   return (
     <PlaceScreen feed={feed} skeleton={<WeatherSkeleton place={place} />}>
       {feed.data && <WeatherCards place={feed.place} forecast={feed.data} />}
     </PlaceScreen>
   );
-}
+});
