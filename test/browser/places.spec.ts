@@ -31,6 +31,8 @@ async function slide(page, target, right, down, held = async () => {}) {
     await page.waitForTimeout(step === 0 ? 300 : 30);
   }
   await held();
+  // Chromium ignores a tap that follows a fling, so the finger comes to rest first.
+  await page.waitForTimeout(400);
   await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 

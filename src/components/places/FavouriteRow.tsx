@@ -19,6 +19,7 @@ import { weatherAt } from '@/lib/weather/outlook';
 
 import { PlaceName } from './PlaceName';
 import { reorder } from './reorder';
+import { useTapNotSwipe } from './useTapNotSwipe';
 
 interface Props {
   favourite: Favourite;
@@ -27,6 +28,7 @@ interface Props {
 
 export function FavouriteRow({ favourite, onSwitch }: Props): ReactElement {
   const isActive = useIsActive(favourite.id);
+  const tap = useTapNotSwipe(() => onSwitch(favourite.id));
   const words = useWords();
   const { t, format } = words;
   const forecast = useSavedForecast(favourite);
@@ -40,7 +42,7 @@ export function FavouriteRow({ favourite, onSwitch }: Props): ReactElement {
     <Touchable
       label={spoken(name, area, ...outside, isActive && t('places.active'))}
       testID="favourite"
-      onPress={() => onSwitch(favourite.id)}
+      {...tap}
       style={[frames.spread, styles.row, styles.inset]}
     >
       <PlaceName name={name} detail={area} isActive={isActive} />

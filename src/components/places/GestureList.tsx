@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useEffect, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -35,21 +35,13 @@ function DeleteAction({ id }: { id: string }): ReactElement {
 }
 
 function SwipeRow({ id, children }: { id: string; children: ReactNode }): ReactElement {
-  const [isSwiped, setSwiped] = useState(false);
   return (
-    <Swipeable
-      overshootRight={false}
-      renderRightActions={() => <DeleteAction id={id} />}
-      onSwipeableOpenStartDrag={() => setSwiped(true)}
-      onSwipeableClose={() => setSwiped(false)}
-    >
+    <Swipeable overshootRight={false} renderRightActions={() => <DeleteAction id={id} />}>
       <View style={listStyles.row}>
         <Sortable.Handle style={styles.handle}>
           <Grip testID="grip" />
         </Sortable.Handle>
         {children}
-        {/* A browser would otherwise take the end of a swipe for a click on the row. */}
-        {isSwiped && <View style={StyleSheet.absoluteFill} />}
       </View>
     </Swipeable>
   );
