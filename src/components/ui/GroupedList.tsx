@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
 
@@ -37,6 +37,18 @@ function cellsOf<T>({ caption, items }: Group<T>, keyOf: (item: T) => string): C
   return caption ? [{ key: caption, caption }, ...rows] : rows;
 }
 
+/** FlashList throws when a row reports its size just after the filter has removed it. */
+function CellFrame({ onLayout, ...rest }: ViewProps): ReactElement {
+  function reportSize(event: LayoutChangeEvent): void {
+    try {
+      onLayout?.(event);
+    } catch (error) {
+      if (!String(error).includes('index out of bounds')) throw error;
+    }
+  }
+  return <View {...rest} onLayout={reportSize} />;
+}
+
 /** A long list that looks like a stack of sections, but draws only the rows in view. */
 export function GroupedList<T>({
   groups,
@@ -70,6 +82,7 @@ export function GroupedList<T>({
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => ('caption' in cell ? 'caption' : 'row')}
       renderItem={renderCell}
+      CellRendererComponent={CellFrame}
       // It would hold on to a row that the filter has moved.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
