@@ -11,14 +11,14 @@ import { useRoom } from '@/components/ui/useRoom';
 import { colors, radius, space } from '@/constants/theme';
 import { tileIndex } from '@/lib/air/indices';
 import { AIR_LEVELS, severity } from '@/lib/air/levels';
-import { POLLUTANTS, type AirMoment, type Pollutant } from '@/lib/air/types';
+import { isGas, POLLUTANTS, type AirMoment, type Pollutant } from '@/lib/air/types';
 import { useWords } from '@/lib/hooks/useWords';
 
 import { painted } from './LevelBadge';
 import { airLevelName, airSwatch } from './levelLook';
 
-const SOLIDS = POLLUTANTS.slice(0, 3);
-const GASES = POLLUTANTS.slice(3);
+const GAS_TILES = POLLUTANTS.filter(isGas);
+const SOLID_TILES = POLLUTANTS.filter((name) => !isGas(name));
 
 export function PollutantsCard({ moment }: { moment: AirMoment }): ReactElement {
   const { t } = useWords();
@@ -29,12 +29,12 @@ export function PollutantsCard({ moment }: { moment: AirMoment }): ReactElement 
     <Card icon="flask-outline" title={t('air.pollutants')} aside={t('air.modelEstimate')}>
       <View style={styles.tiles}>
         <Grid columns={isCramped ? 1 : 3}>
-          {SOLIDS.map((name) => (
+          {SOLID_TILES.map((name) => (
             <Tile key={name} moment={moment} pollutant={name} isSlim={isNarrow && !isCramped} />
           ))}
         </Grid>
         <Grid columns={isCramped ? 1 : gasColumns}>
-          {GASES.map((name) => (
+          {GAS_TILES.map((name) => (
             <Tile key={name} moment={moment} pollutant={name} isSlim={!isNarrow} />
           ))}
         </Grid>

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { frames } from '@/components/ui/frames';
 import { Text } from '@/components/ui/Text';
 import { useRoom } from '@/components/ui/useRoom';
-import { uvDay, uvLevel } from '@/lib/air/uv';
+import { isFierceUv, uvDay } from '@/lib/air/uv';
 import type { ShownAirMoment } from '@/lib/hooks/useAir';
 import { useToday } from '@/lib/hooks/useClock';
 import { useWords } from '@/lib/hooks/useWords';
@@ -22,8 +22,7 @@ export function UvCard({ moment }: { moment: ShownAirMoment }): ReactElement {
   const { hour, zone, isOutOfDate } = moment;
   const today = useToday(zone);
   const { daylight = [], peak, protection } = isOutOfDate ? {} : uvDay(moment, today);
-  const peakLevel = uvLevel(peak?.uv ?? null);
-  const isFierce = peakLevel === 'veryHigh' || peakLevel === 'extreme';
+  const advice = t(peak && isFierceUv(peak.uv) ? 'uv.stayIn' : 'uv.takeCare');
   const aside = peak
     ? t('uv.peak', { value: format.whole(peak.uv), time: localTime(peak.time, zone) })
     : undefined;
@@ -53,12 +52,7 @@ export function UvCard({ moment }: { moment: ShownAirMoment }): ReactElement {
           {t('uv.protect')}
           {isNarrow ? '\n' : ' '}
           <Text bold>{localTimeSpan(protection, zone)}</Text>
-          {hour.time <= protection.to && (
-            <Text
-              size="small"
-              color="muted"
-            >{`\n${t(isFierce ? 'uv.stayIn' : 'uv.takeCare')}`}</Text>
-          )}
+          {hour.time <= protection.to && <Text size="small" color="muted">{`\n${advice}`}</Text>}
         </Remark>
       )}
     </Card>

@@ -12,6 +12,10 @@ export type Pollutant = (typeof POLLUTANTS)[number];
 export type Particle = (typeof PARTICLES)[number];
 export type IndexedPollutant = (typeof INDEXED_POLLUTANTS)[number];
 
+export function isGas(pollutant: Pollutant): boolean {
+  return GASES.some((gas) => gas === pollutant);
+}
+
 export interface AirHour {
   time: number;
   aqi: Measure;

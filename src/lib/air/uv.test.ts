@@ -1,7 +1,7 @@
 import { airMoment, values } from '../../../test/support/airSeries';
 import { localTimeSpan, TASHKENT } from '../zone';
 
-import { uvDay, uvLevel } from './uv';
+import { isFierceUv, uvDay, uvLevel } from './uv';
 
 const dayOf = (text) => uvDay(airMoment(values(text).map((uv) => ({ uv }))), '2026-10-13');
 
@@ -13,6 +13,10 @@ test.each([
   [10.5, 15, 'extreme'],
 ])('UV is rounded first, so %d to %d is %s', (lowest, highest, level) => {
   expect([uvLevel(lowest), uvLevel(highest)]).toEqual([level, level]);
+});
+
+test('the advice to stay in starts at a rounded 8, and never rests on a missing value', () => {
+  expect([null, 7.49, 7.5, 12].map(isFierceUv)).toEqual([false, false, true, true]);
 });
 
 test('protection runs from the first strong hour to the end of the last', () => {

@@ -27,6 +27,12 @@ export function uvLevel(uv: Measure): UvLevel | null {
   return LEVEL_TOPS.find(([, top]) => Math.round(uv) <= top)?.[0] ?? 'extreme';
 }
 
+/** From "very high" on, shade and a hat are not enough: the advice is to stay in. */
+export function isFierceUv(uv: Measure): boolean {
+  const level = uvLevel(uv);
+  return level === 'veryHigh' || level === 'extreme';
+}
+
 export function uvDay({ hours, zone }: AirMoment, date: IsoDate): UvDay {
   const day = hoursOn(date, hours, zone);
   const known = day.filter(({ uv }) => uv !== null);

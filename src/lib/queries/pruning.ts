@@ -32,7 +32,8 @@ export function keepPruning(queryClient: QueryClient): () => void {
   const stops = [
     usePlaces.subscribe(() => prune(queryClient)),
     queryClient.getQueryCache().subscribe((event) => {
-      if (event.type === 'updated' && event.action.type === 'success') prune(queryClient);
+      const isAnswer = event.type === 'updated' && event.action.type === 'success';
+      if (isAnswer && PLACE_DATA_KINDS.includes(event.query.queryKey[0])) prune(queryClient);
     }),
   ];
   return () => stops.forEach((stop) => stop());

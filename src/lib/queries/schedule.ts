@@ -26,12 +26,13 @@ export function refreshWhenDue<T extends Fetched>(
     return !state.data || state.data.fetchedAt > now ? 0 : dueAt(state.data, state) - now;
   }
 
+  const isDue = (query: { state: QueryState<T> }): boolean => timeLeft(query) <= 0;
+
   return {
-    staleTime: (query) => (timeLeft(query) > 0 ? Infinity : 0),
-    refetchOnMount: (query) => timeLeft(query) <= 0 && 'always',
-    refetchOnWindowFocus: (query) => timeLeft(query) <= 0 && 'always',
-    refetchOnReconnect: (query) =>
-      (query.state.status === 'error' || timeLeft(query) <= 0) && 'always',
+    staleTime: (query) => (isDue(query) ? 0 : Infinity),
+    refetchOnMount: (query) => isDue(query) && 'always',
+    refetchOnWindowFocus: (query) => isDue(query) && 'always',
+    refetchOnReconnect: (query) => (query.state.status === 'error' || isDue(query)) && 'always',
     refetchInterval: (query) =>
       query.state.fetchStatus === 'idle' && Math.min(DAY, Math.max(SECOND, timeLeft(query))),
   };

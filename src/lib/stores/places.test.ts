@@ -78,6 +78,15 @@ test('adds, deletes, moves and relaunches keep at most 20 distinct places and lo
   expect(refusals).toBeGreaterThan(0);
 });
 
+test('picking a saved place again writes nothing', async () => {
+  storage.reset(userRows(someTowns(3)));
+  await relaunch();
+  storage.fault = jest.fn();
+  expect(saveFavourite(favourites()[1])).toBe(favourites()[1]);
+  await settle();
+  expect(storage.fault).not.toHaveBeenCalled();
+});
+
 test('nothing is written over places that could not be read', async () => {
   storage.reset(userRows(someTowns(3)));
   storage.failOnce('read', 'sabo/places');

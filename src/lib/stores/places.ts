@@ -26,8 +26,9 @@ export const {
 /** The favourite at that place, new or not; undefined when there was no room for it. */
 export function saveFavourite(place: Place): Favourite | undefined {
   const added = { ...namedForSaving(place), id: uuid.v4(), createdAt: new Date().toISOString() };
-  const favourites = withFavourite(usePlaces.getState().favourites, added);
-  changePlaces({ favourites });
+  const before = usePlaces.getState().favourites;
+  const favourites = withFavourite(before, added);
+  if (favourites !== before) changePlaces({ favourites });
   return favouriteAt(favourites, place);
 }
 
