@@ -1,5 +1,5 @@
 import { IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
+import { loadAsync, useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
@@ -17,6 +17,9 @@ import { WordsProvider } from '@/lib/hooks/useWords';
 import { createQueryClient } from '@/lib/queries/client';
 import type { Sources } from '@/lib/sources/types';
 import { useSettings } from '@/lib/stores/settings';
+
+// Asked for at once, so that they arrive while the router's code runs. `useFonts` reports a failure.
+loadAsync(fontFiles).catch(() => undefined);
 
 export function Providers({
   sources,

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,7 +13,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Segmented } from '@/components/ui/Segmented';
 import { useWords } from '@/lib/hooks/useWords';
 import type { Place } from '@/lib/places/types';
-import { saveFavourite } from '@/lib/stores/places';
+import { saveFavourite } from '@/lib/stores/favourites';
 import { activatePlace } from '@/lib/stores/settings';
 
 const SCOPES = ['uzbekistan', 'world'] as const;
@@ -23,7 +23,6 @@ export default function AddPlace(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('uzbekistan');
   const [query, setQuery] = useState('');
-  const listQuery = useDeferredValue(query);
   const [wasRefused, setRefused] = useState(false);
   const Results = scope === 'world' ? WorldResults : TownList;
 
@@ -50,13 +49,12 @@ export default function AddPlace(): ReactElement {
         />
         <SearchField
           label={t(scope === 'world' ? 'search.placeName' : 'search.townName')}
-          value={query}
           onChange={setQuery}
         />
         {wasRefused && <LimitNote />}
       </View>
       <View style={[frames.fill, { paddingBottom: bottom }]}>
-        <Results query={listQuery} onPick={pick} />
+        <Results query={query} onPick={pick} />
       </View>
     </Page>
   );

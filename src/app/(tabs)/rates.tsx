@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { NothingSaved } from '@/components/layout/dataStates';
@@ -17,17 +17,16 @@ export default function RatesTab(): ReactElement {
   const { isCramped } = useRoom();
   const feed = useRates();
   const [query, setQuery] = useState('');
-  const listQuery = useDeferredValue(query);
 
   return (
     <Page>
       <View style={frames.stack}>
         {/* Enlarged, the header would leave the results no room above the keyboard. */}
         {!(isCramped && query) && <RatesHeader feed={feed} />}
-        <SearchField label={t('rates.search')} value={query} onChange={setQuery} />
+        <SearchField label={t('rates.search')} onChange={setQuery} />
       </View>
       {feed.data ? (
-        <RateList rows={feed.data.rows} query={listQuery} onRefresh={feed.refresh} />
+        <RateList rows={feed.data.rows} query={query} onRefresh={feed.refresh} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled">
           {feed.isOffline ? <NothingSaved feed={feed} /> : <SkeletonCards heights={[196, 392]} />}

@@ -45,7 +45,11 @@ export function Sheet({ title, isDone = false, children }: Props): ReactElement 
   return (
     <View
       aria-hidden={isDone}
-      style={[styles.scrim, isDone && styles.hidden, { paddingTop: insets.top + size.touch }]}
+      style={[
+        styles.scrim,
+        isDone && [styles.hidden, frames.asleep],
+        { paddingTop: insets.top + size.touch },
+      ]}
     >
       {/* Screen readers and keyboards have the close button. */}
       <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />

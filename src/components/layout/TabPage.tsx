@@ -8,9 +8,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { frames } from '@/components/ui/frames';
+import { useLastPainted } from '@/lib/hooks/useAfterPaint';
 import { useWords, TabWordsContext } from '@/lib/hooks/useWords';
 
 const PREPARE_AFTER = 700;
@@ -39,6 +40,10 @@ export function TabPage({ isOpen, position, children }: Props): ReactElement {
   const [isBuilt, setBuilt] = useState(isOpen);
   if (isOpen && !isBuilt) setBuilt(true);
 
+  // A hidden tab wakes for a frame to lay out new words, which a return to it would wait for.
+  const wording = words.language + words.unit;
+  const isAsleep = useLastPainted(wording) === wording && !isOpen;
+
   useEffect(() => {
     const timer = setTimeout(
       () => startTransition(() => setBuilt(true)),
@@ -50,13 +55,8 @@ export function TabPage({ isOpen, position, children }: Props): ReactElement {
   return (
     <IsOpenContext value={isOpen}>
       <TabWordsContext value={words}>
-        <View style={[frames.fill, !isOpen && styles.hidden]}>{isBuilt && children}</View>
+        <View style={[frames.fill, isAsleep && frames.asleep]}>{isBuilt && children}</View>
       </TabWordsContext>
     </IsOpenContext>
   );
 }
-
-const styles = StyleSheet.create({
-  // Unlike `display: none`, this lets a browser keep the tab's layout for its return.
-  hidden: Platform.select<object>({ web: { contentVisibility: 'hidden' }, default: {} }),
-});

@@ -9,7 +9,7 @@ import { frames } from '@/components/ui/frames';
 import { Icon } from '@/components/ui/Icon';
 import { colors } from '@/constants/theme';
 import type { Favourite } from '@/lib/places/types';
-import { deleteFavourite } from '@/lib/stores/places';
+import { deleteFavourite } from '@/lib/stores/favourites';
 
 import { reorder } from './reorder';
 import { Grip, listStyles, type ListProps } from './StillList';

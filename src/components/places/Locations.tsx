@@ -7,7 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { space } from '@/constants/theme';
 import { useLocationRequest } from '@/lib/hooks/useLocation';
 import { useWords } from '@/lib/hooks/useWords';
-import { deleteFavourite, saveFavourite, usePlaces } from '@/lib/stores/places';
+import { deleteFavourite, saveFavourite } from '@/lib/stores/favourites';
+import { usePlaces } from '@/lib/stores/places';
 
 import { CurrentLocationRow } from './CurrentLocationRow';
 import { FavouriteList } from './FavouriteList';

@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
-import { moveFavourite } from '@/lib/stores/places';
+import { moveFavourite } from '@/lib/stores/favourites';
 
 export function reorder(id: string, to: number): void {
   moveFavourite(id, to);

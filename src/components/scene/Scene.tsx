@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FadeIn } from '@/components/ui/motion';
@@ -24,12 +24,14 @@ const TEXT_FLOOR = 250;
 export function Scene({ sky, isAbroad = false, children }: Props): ReactElement {
   const { width, isCramped } = useRoom();
   const zoom = width / WIDTH;
-  const palette = skies[sky];
+  // A new place's temperature need not wait for its picture.
+  const drawnSky = useDeferredValue(sky);
+  const palette = skies[drawnSky];
   const bottom = Math.round((GROUND - HEIGHT) * zoom) - space.xs;
 
   return (
     <View style={{ paddingBottom: Math.round((GROUND - TEXT_FLOOR) * zoom) - space.xs }}>
-      <FadeIn subject={sky} aria-hidden style={[styles.backdrop, { bottom }]}>
+      <FadeIn subject={drawnSky} aria-hidden style={[styles.backdrop, { bottom }]}>
         <View style={[styles.zenith, { backgroundColor: palette.sky[0] }]} />
         {/* Enlarged text would run into the sun and the clouds. */}
         <Picture palette={palette} width={width} isAbroad={isAbroad} isSkyBare={isCramped} />

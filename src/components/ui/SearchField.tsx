@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, startTransition, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, radius, size, space } from '@/constants/theme';
@@ -11,16 +11,23 @@ import { IconButton } from './IconButton';
 
 interface Props {
   label: string;
-  value: string;
+  /** Called as a transition, so that a letter never waits for its results. */
   onChange: (text: string) => void;
 }
 
 // The placeholder cannot wrap, so it must fit a small phone's line.
 const MAX_SCALE = 1.7;
 
-export function SearchField({ label, value, onChange }: Props): ReactElement {
+export const SearchField = memo(function SearchField({ label, onChange }: Props): ReactElement {
   const { t } = useWords();
   const [isFocused, setFocused] = useState(false);
+  const [value, setValue] = useState('');
+
+  function change(text: string): void {
+    setValue(text);
+    startTransition(() => onChange(text));
+  }
+
   return (
     <View style={[frames.row, styles.field, isFocused && styles.focused]}>
       <Icon name="search" color="muted" />
@@ -29,7 +36,7 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
         aria-label={label}
         placeholder={label}
         value={value}
-        onChangeText={onChange}
+        onChangeText={change}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         autoCapitalize="none"
@@ -47,12 +54,12 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
           icon="close-circle"
           color="muted"
           label={t('common.clearText')}
-          onPress={() => onChange('')}
+          onPress={() => change('')}
         />
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: {

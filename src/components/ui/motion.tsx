@@ -1,11 +1,17 @@
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Animated, Easing, Platform, type ViewProps } from 'react-native';
 
-/** Goes from 0 to 1 for each new `subject`; at once under the reduce-motion setting. */
+/**
+ * Goes from 0 to 1 on mount or, given a `subject`, whenever that changes. It jumps under the
+ * reduce-motion setting.
+ */
 export function useEntrance(duration: number, subject?: string): Animated.Value {
-  const [progress] = useState(() => new Animated.Value(0));
+  const [progress] = useState(() => new Animated.Value(subject ? 1 : 0));
+  const shown = useRef(subject);
 
   useLayoutEffect(() => {
+    if (subject && subject === shown.current) return;
+    shown.current = subject;
     progress.setValue(0);
     void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
       Animated.timing(progress, {

@@ -10,7 +10,7 @@ import { createQueryRows, type QueryRows } from '../storage/queryRows';
 import { loadPlaces, usePlaces } from '../stores/places';
 import { loadSettings, useSettings } from '../stores/settings';
 
-import { useAfterPaint } from './useAfterPaint';
+import { afterPaint, useAfterPaint } from './useAfterPaint';
 import { useSources } from './useSources';
 
 export interface Launch {
@@ -30,6 +30,13 @@ async function loadFirstScreen(rows: QueryRows): Promise<true> {
   return true;
 }
 
+async function loadTheRest(rows: QueryRows): Promise<true> {
+  // The frame on its way holds the hourly forecast.
+  await new Promise<void>(afterPaint);
+  await rows.restore();
+  return true;
+}
+
 /** Reads what the first screen needs, and the rest of the saved data once that screen is up. */
 export function useLaunch(): Launch {
   const sources = useSources();
@@ -46,7 +53,7 @@ export function useLaunch(): Launch {
 
   const { isSuccess: isFullyRestored } = useQuery({
     queryKey: ['launch', 'theRest'],
-    queryFn: () => rows.restore().then(() => true),
+    queryFn: () => loadTheRest(rows),
     staleTime: 'static',
     enabled: useAfterPaint(status === 'success'),
   });

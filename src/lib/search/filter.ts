@@ -1,8 +1,9 @@
 import { looseKey, plainKey } from './fold';
 
+/** An item's folded names, each on a line of its own, so that one search covers them all. */
 interface Keys {
-  plain: string[];
-  loose: string[];
+  plain: string;
+  loose: string;
 }
 
 export interface Filter<T> {
@@ -12,25 +13,23 @@ export interface Filter<T> {
   prepare(items: readonly T[]): void;
 }
 
-const MATCHERS_BEST_FIRST: ((key: string, query: string) => boolean)[] = [
-  (key, query) => key === query,
-  (key, query) => key.startsWith(query),
-  (key, query) => key.includes(query),
-];
-
 function keysOf(names: string[]): Keys {
   // People type е for ё.
   const plain = [...new Set(names.map(plainKey).flatMap((key) => [key, key.replace(/yo/g, 'e')]))];
-  return { plain, loose: plain.map(looseKey) };
+  const lines = (keys: string[]): string => ['', ...keys, ''].join('\n');
+  return { plain: lines(plain), loose: lines(plain.map(looseKey)) };
 }
 
-/** Lower is better, and −1 is no match. At each step a plain match comes before a loose one. */
+/** 0 for a whole name, 1 for a name's start, 2 for any other part. */
+function distanceOf(lines: string, key: string): number {
+  if (!lines.includes(key)) return Infinity;
+  if (!lines.includes(`\n${key}`)) return 2;
+  return lines.includes(`\n${key}\n`) ? 0 : 1;
+}
+
+/** Lower is better. At each distance a plain match comes before a loose one. */
 function rankOf(keys: Keys, plain: string, loose: string): number {
-  for (const [step, matches] of MATCHERS_BEST_FIRST.entries()) {
-    if (keys.plain.some((key) => matches(key, plain))) return 2 * step;
-    if (keys.loose.some((key) => matches(key, loose))) return 2 * step + 1;
-  }
-  return -1;
+  return Math.min(distanceOf(keys.plain, plain), distanceOf(keys.loose, loose) + 0.5);
 }
 
 /** A filter that finds an item by any of its names, however they are typed. */
@@ -49,7 +48,7 @@ export function createFilter<T extends object>(namesOf: (item: T) => string[]): 
     const loose = looseKey(plain);
     return items
       .map((item, order) => ({ item, order, rank: rankOf(keysFor(item), plain, loose) }))
-      .filter(({ rank }) => rank >= 0)
+      .filter(({ rank }) => rank < Infinity)
       .sort((a, b) => a.rank - b.rank || a.order - b.order)
       .map(({ item }) => item);
   }

@@ -4,14 +4,8 @@ import { storage } from '../../../test/support/storage';
 import { row, someTowns, userRows } from '../../../test/support/storedRows';
 import { placeOfTown, TOWNS } from '../places/towns';
 
-import {
-  deleteFavourite,
-  loadPlaces,
-  moveFavourite,
-  rememberFix,
-  saveFavourite,
-  usePlaces,
-} from './places';
+import { deleteFavourite, moveFavourite, saveFavourite } from './favourites';
+import { loadPlaces, rememberFix, usePlaces } from './places';
 import { activatePlace, loadSettings, useSettings } from './settings';
 
 const settle = () => new Promise((resolve) => setImmediate(resolve));
