@@ -1,8 +1,9 @@
 import { useNavigation } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 
 import { Sheet } from '@/components/layout/Sheet';
 import { Locations } from '@/components/places/Locations';
+import { useActiveId } from '@/lib/hooks/useActivePlace';
 import { useWords } from '@/lib/hooks/useWords';
 import { activatePlace } from '@/lib/stores/settings';
 
@@ -10,6 +11,8 @@ export default function LocationsSheet(): ReactElement {
   const { t } = useWords();
   const navigation = useNavigation();
   const [isDone, setDone] = useState(false);
+  // The new place's weather need not wait for a tick to move in a sheet that is closing.
+  const activeId = useDeferredValue(useActiveId());
 
   const switchTo = useCallback(
     (id: string) => {
@@ -23,7 +26,7 @@ export default function LocationsSheet(): ReactElement {
 
   return (
     <Sheet title={t('places.title')} isDone={isDone}>
-      <Locations onSwitch={switchTo} />
+      <Locations activeId={activeId} onSwitch={switchTo} />
     </Sheet>
   );
 }

@@ -9,10 +9,13 @@ import { UnitSection } from '@/components/settings/UnitSection';
 import { frames } from '@/components/ui/frames';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLastPainted } from '@/lib/hooks/useAfterPaint';
+import { TabWordsContext, useWords } from '@/lib/hooks/useWords';
 
 export default function SettingsTab(): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
+  const paintedWords = useLastPainted(words) ?? words;
   return (
     <Page>
       <ScrollView contentContainerStyle={[frames.stack, styles.content]}>
@@ -22,7 +25,10 @@ export default function SettingsTab(): ReactElement {
         <LanguageSection caption={t('settings.language')} />
         <UnitSection />
         <StorageSection />
-        <AboutSections />
+        {/* Mostly out of view, so it follows a new language one frame later. */}
+        <TabWordsContext value={paintedWords}>
+          <AboutSections />
+        </TabWordsContext>
       </ScrollView>
     </Page>
   );

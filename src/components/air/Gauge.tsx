@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { useIsTabOpen } from '@/components/layout/TabPage';
 import { useEntrance } from '@/components/ui/motion';
 import { Phrase } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
@@ -40,7 +41,7 @@ function bandPath(band: number): string {
 
 function Marker({ aqi }: { aqi: number }): ReactElement {
   const outputRange = [0, gaugePosition(aqi)].map((position) => `${angleAt(position)}deg`);
-  const rotate = useEntrance(450).interpolate({ inputRange: [0, 1], outputRange });
+  const rotate = useEntrance(450, useIsTabOpen()).interpolate({ inputRange: [0, 1], outputRange });
   return (
     <Animated.View style={[styles.dial, { transform: [{ rotate }] }]}>
       <View testID="gauge-marker" style={styles.marker} />

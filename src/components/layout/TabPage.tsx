@@ -1,6 +1,5 @@
 import {
   createContext,
-  startTransition,
   use,
   useDeferredValue,
   useEffect,
@@ -11,12 +10,16 @@ import {
 import { View } from 'react-native';
 
 import { frames } from '@/components/ui/frames';
-import { useLastPainted } from '@/lib/hooks/useAfterPaint';
+import { useAfterPaint, useLastPainted } from '@/lib/hooks/useAfterPaint';
 import { useWords, TabWordsContext } from '@/lib/hooks/useWords';
 
 const PREPARE_AFTER = 700;
 
 const IsOpenContext = createContext(true);
+
+export function useIsTabOpen(): boolean {
+  return use(IsOpenContext);
+}
 
 function useLagWhile<T>(mayLag: boolean, value: T): T {
   const deferred = useDeferredValue(value);
@@ -25,7 +28,22 @@ function useLagWhile<T>(mayLag: boolean, value: T): T {
 
 /** In a hidden tab, the value follows only once the open tab has been drawn. */
 export function useLagWhileHidden<T>(value: T): T {
-  return useLagWhile(!use(IsOpenContext), value);
+  return useLagWhile(!useIsTabOpen(), value);
+}
+
+/** True once the tab has been opened or, after `delay`, once React has nothing better to do. */
+function useIsBuilt(isOpen: boolean, delay: number): boolean {
+  const [wasOpened, setOpened] = useState(isOpen);
+  if (isOpen && !wasOpened) setOpened(true);
+
+  const [isDue, setDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDue(true), delay);
+    return () => clearTimeout(timer);
+  }, [delay]);
+
+  // Not a transition, which React would render in one go with the open tab's later cards.
+  return useDeferredValue(isDue) || wasOpened;
 }
 
 interface Props {
@@ -37,20 +55,11 @@ interface Props {
 /** Hidden tabs are built one by one after launch, and never hold up the open one. */
 export function TabPage({ isOpen, position, children }: Props): ReactElement {
   const words = useLagWhile(!isOpen, useWords());
-  const [isBuilt, setBuilt] = useState(isOpen);
-  if (isOpen && !isBuilt) setBuilt(true);
+  const isBuilt = useIsBuilt(isOpen, PREPARE_AFTER * (position + 1));
 
-  // A hidden tab wakes for a frame to lay out new words, which a return to it would wait for.
-  const wording = words.language + words.unit;
-  const isAsleep = useLastPainted(wording) === wording && !isOpen;
-
-  useEffect(() => {
-    const timer = setTimeout(
-      () => startTransition(() => setBuilt(true)),
-      PREPARE_AFTER * (position + 1),
-    );
-    return () => clearTimeout(timer);
-  }, [position]);
+  // A hidden tab stays awake for two frames, so that it is laid out before it is opened.
+  const isPainted = useLastPainted(isBuilt && words) === words;
+  const isAsleep = useAfterPaint(isPainted) && isPainted && !isOpen;
 
   return (
     <IsOpenContext value={isOpen}>

@@ -8,7 +8,6 @@ import { spoken } from '@/components/ui/Phrase';
 import { Touchable } from '@/components/ui/Touchable';
 import { useRoom } from '@/components/ui/useRoom';
 import { space } from '@/constants/theme';
-import { useIsActive } from '@/lib/hooks/useActivePlace';
 import type { LocationRequest } from '@/lib/hooks/useLocation';
 import { useWords } from '@/lib/hooks/useWords';
 import { CURRENT, favouriteAt } from '@/lib/places/favourites';
@@ -20,11 +19,17 @@ import { PlaceName } from './PlaceName';
 
 interface Props {
   location: LocationRequest;
+  isFollowed: boolean;
   onSwitch: (id: string) => void;
   onSave: (place: Place) => void;
 }
 
-export function CurrentLocationRow({ location, onSwitch, onSave }: Props): ReactElement {
+export function CurrentLocationRow({
+  location,
+  isFollowed,
+  onSwitch,
+  onSave,
+}: Props): ReactElement {
   const { t, format } = useWords();
   const { isCramped } = useRoom();
   const {
@@ -32,7 +37,7 @@ export function CurrentLocationRow({ location, onSwitch, onSave }: Props): React
     fixes: [fix],
   } = usePlaces();
   const { request, isLocating } = location;
-  const isActive = useIsActive(CURRENT) && fix !== undefined;
+  const isActive = isFollowed && fix !== undefined;
 
   const follow = (): void => onSwitch(CURRENT);
   const save = (position: Coordinates): void => onSave(placeOfFix(position));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { frames } from '@/components/ui/frames';
@@ -9,7 +9,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { ConditionIcon } from '@/components/weather/ConditionIcon';
 import { conditionName } from '@/components/weather/wording';
 import { space } from '@/constants/theme';
-import { useIsActive } from '@/lib/hooks/useActivePlace';
 import { useClock } from '@/lib/hooks/useClock';
 import { useSavedForecast } from '@/lib/hooks/useForecast';
 import { useWords } from '@/lib/hooks/useWords';
@@ -23,11 +22,15 @@ import { useTapNotSwipe } from './useTapNotSwipe';
 
 interface Props {
   favourite: Favourite;
+  isActive: boolean;
   onSwitch: (id: string) => void;
 }
 
-export function FavouriteRow({ favourite, onSwitch }: Props): ReactElement {
-  const isActive = useIsActive(favourite.id);
+export const FavouriteRow = memo(function FavouriteRow({
+  favourite,
+  isActive,
+  onSwitch,
+}: Props): ReactElement {
   const tap = useTapNotSwipe(() => onSwitch(favourite.id));
   const words = useWords();
   const { t, format } = words;
@@ -56,16 +59,20 @@ export function FavouriteRow({ favourite, onSwitch }: Props): ReactElement {
       )}
     </Touchable>
   );
-}
+});
 
 interface EditableProps {
   favourite: Favourite;
+  isActive: boolean;
   onDelete: (id: string) => void;
 }
 
 /** Moving and deleting with no gesture. */
-export function EditableFavouriteRow({ favourite, onDelete }: EditableProps): ReactElement {
-  const isActive = useIsActive(favourite.id);
+export function EditableFavouriteRow({
+  favourite,
+  isActive,
+  onDelete,
+}: EditableProps): ReactElement {
   const { t, format } = useWords();
   const favourites = usePlaces((places) => places.favourites);
   const { id } = favourite;

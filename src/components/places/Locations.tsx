@@ -7,6 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { space } from '@/constants/theme';
 import { useLocationRequest } from '@/lib/hooks/useLocation';
 import { useWords } from '@/lib/hooks/useWords';
+import { CURRENT } from '@/lib/places/favourites';
+import type { Favourite } from '@/lib/places/types';
 import { deleteFavourite, saveFavourite } from '@/lib/stores/favourites';
 import { usePlaces } from '@/lib/stores/places';
 
@@ -19,12 +21,13 @@ import { LocationProblemNote } from './locationNotes';
 import { PickPlaceButton } from './placeButtons';
 
 interface Props {
+  activeId: string;
   onSwitch: (id: string) => void;
 }
 
 const DOUBLE_TAP_TIME = 400;
 
-export const Locations = memo(function Locations({ onSwitch }: Props): ReactElement {
+export const Locations = memo(function Locations({ activeId, onSwitch }: Props): ReactElement {
   const { t } = useWords();
   const favourites = usePlaces((places) => places.favourites);
   // Held here, because the list rebuilds its header when the gestures arrive.
@@ -34,22 +37,26 @@ export const Locations = memo(function Locations({ onSwitch }: Props): ReactElem
   // The second half of a double tap would land on the row that has moved under the finger.
   const deleteOnce = useThrottledCallback(deleteFavourite, DOUBLE_TAP_TIME, { trailing: false });
 
+  function renderRow(favourite: Favourite): ReactElement {
+    const row = { favourite, isActive: favourite.id === activeId };
+    return isEditing ? (
+      <EditableFavouriteRow {...row} onDelete={deleteOnce} />
+    ) : (
+      <FavouriteRow {...row} onSwitch={onSwitch} />
+    );
+  }
+
   return (
     <>
       <FavouriteList
         favourites={favourites}
-        renderRow={(favourite) =>
-          isEditing ? (
-            <EditableFavouriteRow favourite={favourite} onDelete={deleteOnce} />
-          ) : (
-            <FavouriteRow favourite={favourite} onSwitch={onSwitch} />
-          )
-        }
+        renderRow={renderRow}
         header={
           <>
             <View style={styles.current}>
               <CurrentLocationRow
                 location={location}
+                isFollowed={activeId === CURRENT}
                 onSwitch={onSwitch}
                 onSave={(place) => setRefused(!saveFavourite(place))}
               />

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FadeIn } from '@/components/ui/motion';
@@ -27,11 +27,14 @@ export function Scene({ sky, isAbroad = false, children }: Props): ReactElement 
   // A new place's temperature need not wait for its picture.
   const drawnSky = useDeferredValue(sky);
   const palette = skies[drawnSky];
+  // Only a change of sky fades: at launch the frames are needed for the forecast.
+  const [firstSky, setFirstSky] = useState<Sky | null>(sky);
+  if (firstSky && firstSky !== drawnSky) setFirstSky(null);
   const bottom = Math.round((GROUND - HEIGHT) * zoom) - space.xs;
 
   return (
     <View style={{ paddingBottom: Math.round((GROUND - TEXT_FLOOR) * zoom) - space.xs }}>
-      <FadeIn subject={drawnSky} aria-hidden style={[styles.backdrop, { bottom }]}>
+      <FadeIn cue={!firstSky && drawnSky} aria-hidden style={[styles.backdrop, { bottom }]}>
         <View style={[styles.zenith, { backgroundColor: palette.sky[0] }]} />
         {/* Enlarged text would run into the sun and the clouds. */}
         <Picture palette={palette} width={width} isAbroad={isAbroad} isSkyBare={isCramped} />

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { openCredit } from '@/components/ui/CreditLink';
@@ -15,7 +15,7 @@ import { CREDIT_LINKS, type Credited } from '@/lib/sources/credits';
 
 const SOURCES = Object.keys(CREDIT_LINKS) as Credited[];
 
-export function AboutSections(): ReactElement {
+export const AboutSections = memo(function AboutSections(): ReactElement {
   const { t } = useWords();
   return (
     <>
@@ -39,7 +39,7 @@ export function AboutSections(): ReactElement {
       </Section>
     </>
   );
-}
+});
 
 function SourceRow({ source }: { source: Credited }): ReactElement {
   const { t } = useWords();

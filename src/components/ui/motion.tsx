@@ -1,17 +1,15 @@
-import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Animated, Easing, Platform, type ViewProps } from 'react-native';
 
-/**
- * Goes from 0 to 1 on mount or, given a `subject`, whenever that changes. It jumps under the
- * reduce-motion setting.
- */
-export function useEntrance(duration: number, subject?: string): Animated.Value {
-  const [progress] = useState(() => new Animated.Value(subject ? 1 : 0));
-  const shown = useRef(subject);
+/** Each new value plays the motion, except `false`. */
+type Cue = string | boolean;
+
+/** Goes from 0 to 1 on cue; at once under the reduce-motion setting. */
+export function useEntrance(duration: number, cue: Cue = true): Animated.Value {
+  const [progress] = useState(() => new Animated.Value(cue ? 0 : 1));
 
   useLayoutEffect(() => {
-    if (subject && subject === shown.current) return;
-    shown.current = subject;
+    if (!cue) return;
     progress.setValue(0);
     void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
       Animated.timing(progress, {
@@ -21,17 +19,13 @@ export function useEntrance(duration: number, subject?: string): Animated.Value 
         useNativeDriver: Platform.OS !== 'web',
       }).start(),
     );
-  }, [progress, duration, subject]);
+  }, [progress, duration, cue]);
 
   return progress;
 }
 
-export function FadeIn({
-  subject,
-  style,
-  ...rest
-}: ViewProps & { subject?: string }): ReactElement {
-  const opacity = useEntrance(200, subject).interpolate({
+export function FadeIn({ cue, style, ...rest }: ViewProps & { cue?: Cue }): ReactElement {
+  const opacity = useEntrance(200, cue).interpolate({
     inputRange: [0, 1],
     outputRange: [0.4, 1],
   });

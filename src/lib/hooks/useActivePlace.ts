@@ -6,9 +6,9 @@ import type { Place } from '../places/types';
 import { usePlaces } from '../stores/places';
 import { useSettings } from '../stores/settings';
 
-export function useIsActive(id: string): boolean {
+export function useActiveId(): string {
   const favourites = usePlaces((places) => places.favourites);
-  return useSettings(({ activePlaceId }) => validActiveId(favourites, activePlaceId) === id);
+  return useSettings(({ activePlaceId }) => validActiveId(favourites, activePlaceId));
 }
 
 export function useActivePlace(): Place | undefined {

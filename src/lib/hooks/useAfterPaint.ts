@@ -14,9 +14,9 @@ export function afterPaint(act: () => void): () => void {
 }
 
 /** The value as it was at the last painted frame; undefined before the first. */
-export function useLastPainted<T extends string | boolean>(value: T): T | undefined {
+export function useLastPainted<T>(value: T): T | undefined {
   const [painted, setPainted] = useState<T>();
-  useEffect(() => afterPaint(() => startTransition(() => setPainted(value))), [value]);
+  useEffect(() => afterPaint(() => startTransition(() => setPainted(() => value))), [value]);
   return painted;
 }
 

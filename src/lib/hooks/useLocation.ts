@@ -1,14 +1,13 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { MINUTE } from '../calendar';
-import { CURRENT } from '../places/favourites';
+import { CURRENT, validActiveId } from '../places/favourites';
 import type { Coordinates, Fix, LocationProblem } from '../places/types';
 import { FIX_KEY } from '../queries/keys';
 import type { Sources } from '../sources/types';
-import { rememberFix } from '../stores/places';
+import { rememberFix, usePlaces } from '../stores/places';
 import { useSettings } from '../stores/settings';
 
-import { useIsActive } from './useActivePlace';
 import { useSources } from './useSources';
 
 async function takeFix(sources: Sources, mayAsk: boolean): Promise<Fix> {
@@ -20,8 +19,11 @@ async function takeFix(sources: Sources, mayAsk: boolean): Promise<Fix> {
 /** While the current location is active: one fix at opening or refresh, and never a prompt. */
 export function useSilentFix(): LocationProblem | undefined {
   const sources = useSources();
-  const onboarded = useSettings((settings) => settings.onboarded);
-  const isFollowing = useIsActive(CURRENT) && onboarded;
+  const favourites = usePlaces((places) => places.favourites);
+  const isFollowing = useSettings(
+    ({ onboarded, activePlaceId }) =>
+      onboarded && validActiveId(favourites, activePlaceId) === CURRENT,
+  );
   const { data } = useQuery({
     queryKey: FIX_KEY,
     queryFn: () => takeFix(sources, false),
