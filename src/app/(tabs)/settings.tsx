@@ -25,7 +25,7 @@ export default function SettingsTab(): ReactElement {
         <LanguageSection caption={t('settings.language')} />
         <UnitSection />
         <StorageSection />
-        {/* Mostly out of view, so it follows a new language one frame later. */}
+        {/* The tick need not wait for the small print, which follows one frame later. */}
         <TabWordsContext value={paintedWords}>
           <AboutSections />
         </TabWordsContext>

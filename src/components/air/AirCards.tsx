@@ -3,9 +3,9 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OutOfDate } from '@/components/layout/dataStates';
+import { LaterCards } from '@/components/layout/LaterCards';
 import { LastLocationNote } from '@/components/places/locationNotes';
 import { frames } from '@/components/ui/frames';
-import { LaterCards } from '@/components/ui/LaterCards';
 import { colors } from '@/constants/theme';
 import type { AirSeries } from '@/lib/air/types';
 import { pastVerdictOf, verdictOf } from '@/lib/air/verdict';

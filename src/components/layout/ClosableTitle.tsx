@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { frames } from '@/components/ui/frames';
@@ -16,7 +16,11 @@ export function useClose(): () => void {
   }, [navigation]);
 }
 
-export function ClosableTitle({ children }: { children: string }): ReactElement {
+export const ClosableTitle = memo(function ClosableTitle({
+  children,
+}: {
+  children: string;
+}): ReactElement {
   const { t } = useWords();
   const { isCramped } = useRoom();
   const close = useClose();
@@ -34,4 +38,4 @@ export function ClosableTitle({ children }: { children: string }): ReactElement 
       <IconButton icon="close" filled label={t('common.close')} onPress={close} />
     </View>
   );
-}
+});

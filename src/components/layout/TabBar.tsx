@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -15,29 +15,41 @@ const TABS = [
   { route: 'settings', title: 'tabs.settings', icon: 'settings' },
 ] as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  isOpen: boolean;
+}
+
+const Tab = memo(function Tab({
+  tab: { route, title, icon },
+  isOpen,
+  navigation,
+}: TabProps): ReactElement {
   const { t } = useWords();
+  const color = isOpen ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      label={t(title)}
+      aria-selected={isOpen}
+      onPress={() => navigation.navigate(route)}
+      style={styles.tab}
+    >
+      <Icon name={isOpen ? icon : `${icon}-outline`} size={24} color={color} />
+      <Text size="fixed" bold={isOpen} centered color={color}>
+        {t(title)}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const openRoute = state.routes[state.index]?.name;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ route, title, icon }) => {
-        const isOpen = state.routes[state.index]?.name === route;
-        const color = isOpen ? 'accent' : 'muted';
-        return (
-          <Touchable
-            key={route}
-            role="tab"
-            label={t(title)}
-            aria-selected={isOpen}
-            onPress={() => navigation.navigate(route)}
-            style={styles.tab}
-          >
-            <Icon name={isOpen ? icon : `${icon}-outline`} size={24} color={color} />
-            <Text size="fixed" bold={isOpen} centered color={color}>
-              {t(title)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <Tab key={tab.route} tab={tab} isOpen={tab.route === openRoute} navigation={navigation} />
+      ))}
     </View>
   );
 }

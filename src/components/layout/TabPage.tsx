@@ -10,7 +10,7 @@ import {
 import { View } from 'react-native';
 
 import { frames } from '@/components/ui/frames';
-import { useAfterPaint, useLastPainted } from '@/lib/hooks/useAfterPaint';
+import { useLastPainted } from '@/lib/hooks/useAfterPaint';
 import { useWords, TabWordsContext } from '@/lib/hooks/useWords';
 
 const PREPARE_AFTER = 700;
@@ -57,9 +57,8 @@ export function TabPage({ isOpen, position, children }: Props): ReactElement {
   const words = useLagWhile(!isOpen, useWords());
   const isBuilt = useIsBuilt(isOpen, PREPARE_AFTER * (position + 1));
 
-  // A hidden tab stays awake for two frames, so that it is laid out before it is opened.
-  const isPainted = useLastPainted(isBuilt && words) === words;
-  const isAsleep = useAfterPaint(isPainted) && isPainted && !isOpen;
+  // Built or reworded, a hidden tab stays awake for a frame, so that opening it needs no layout.
+  const isAsleep = useLastPainted(isBuilt && words) === words && !isOpen;
 
   return (
     <IsOpenContext value={isOpen}>

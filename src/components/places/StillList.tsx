@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { frames } from '@/components/ui/frames';
@@ -16,13 +16,13 @@ export interface ListProps {
 
 const ROWS_IN_FIRST_FRAME = 9;
 
-export function Grip({ testID }: { testID?: string }): ReactElement {
+export const Grip = memo(function Grip({ testID }: { testID?: string }): ReactElement {
   return (
     <View testID={testID} style={listStyles.grip}>
       <Icon name="reorder-two-outline" size={20} color="muted" />
     </View>
   );
-}
+});
 
 /** The favourites as `GestureList` draws them, but with nothing to load first. */
 export function StillList({

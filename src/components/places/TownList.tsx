@@ -5,16 +5,30 @@ import { Message } from '@/components/ui/Message';
 import { useMatches } from '@/lib/hooks/useMatches';
 import { useWords } from '@/lib/hooks/useWords';
 import { townFilter, placeOfTown, REGION_CODES, TOWNS, townsOf } from '@/lib/places/towns';
-import type { Place } from '@/lib/places/types';
+import type { BundledTown, Place } from '@/lib/places/types';
 
 import { PlaceOption } from './PlaceOption';
+
+type OnPick = (place: Place) => void;
+
+/** A town that still matches after another letter is not drawn again. */
+const TownOption = memo(function TownOption({
+  town,
+  ...rest
+}: {
+  town: BundledTown;
+  withArea: boolean;
+  onPick: OnPick;
+}): ReactElement {
+  return <PlaceOption place={placeOfTown(town)} {...rest} />;
+});
 
 export const TownList = memo(function TownList({
   query,
   onPick,
 }: {
   query: string;
-  onPick: (place: Place) => void;
+  onPick: OnPick;
 }): ReactElement {
   const { t, language } = useWords();
   const matches = useMatches(townFilter, TOWNS, query);
@@ -30,9 +44,7 @@ export const TownList = memo(function TownList({
       groups={groups}
       query={query}
       keyOf={(town) => town.id}
-      renderRow={(town) => (
-        <PlaceOption place={placeOfTown(town)} withArea={matches !== null} onPick={onPick} />
-      )}
+      renderRow={(town) => <TownOption town={town} withArea={matches !== null} onPick={onPick} />}
       ListEmptyComponent={
         <Message icon="search" title={t('common.nothingFound')} text={t('search.noTown')} />
       }

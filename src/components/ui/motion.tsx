@@ -9,16 +9,22 @@ export function useEntrance(duration: number, cue: Cue = true): Animated.Value {
   const [progress] = useState(() => new Animated.Value(cue ? 0 : 1));
 
   useLayoutEffect(() => {
-    if (!cue) return;
+    if (!cue) return undefined;
+    let isCancelled = false;
     progress.setValue(0);
-    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
+    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
+      // A phone throws when asked to move a view that has gone.
+      if (isCancelled) return;
       Animated.timing(progress, {
         toValue: 1,
         duration: isReduced ? 0 : duration,
         easing: Easing.out(Easing.cubic),
         useNativeDriver: Platform.OS !== 'web',
-      }).start(),
-    );
+      }).start();
+    });
+    return () => {
+      isCancelled = true;
+    };
   }, [progress, duration, cue]);
 
   return progress;

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { frames } from '@/components/ui/frames';
@@ -23,23 +23,59 @@ interface Props {
   scale: Range | null;
 }
 
+const DayFigures = memo(function DayFigures({
+  name,
+  day,
+  scale,
+}: Pick<Props, 'day' | 'scale'> & { name: string }): ReactElement {
+  const words = useWords();
+  const { format } = words;
+  const { textScale } = useRoom();
+  const figure = { minWidth: 36 * textScale };
+
+  return (
+    <>
+      <View style={[styles.outlook, { width: 32 + 100 * textScale }]}>
+        <View style={{ width: 66 * textScale }}>
+          <Text bold>{name}</Text>
+          <Text size="caption" color="muted">
+            {format.day(day.date)}
+          </Text>
+        </View>
+        <ConditionIcon code={day.code} />
+        {chanceOfRain(words, day.rainChance) && (
+          <Text size="caption" color="rain">
+            {format.percent(day.rainChance)}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.range, { flexBasis: 120 * textScale }]}>
+        <Text color="muted" tabular style={[styles.figure, figure]}>
+          {format.temperature(day.min)}
+        </Text>
+        <RangeBar day={day} scale={scale} />
+        <Text bold tabular style={[styles.figure, figure]}>
+          {format.temperature(day.max)}
+        </Text>
+      </View>
+    </>
+  );
+});
+
 export function DayRow({ forecast, day, isToday, scale }: Props): ReactElement {
   const words = useWords();
   const { t, format } = words;
-  const { textScale } = useRoom();
   const [isOpen, setOpen] = useState(false);
 
   const name = (length: 'short' | 'long'): string =>
     isToday ? t('common.today') : format.weekday(day.date, length);
-  const rain = chanceOfRain(words, day.rainChance);
   const label = spoken(
     name('long'),
     format.day(day.date),
     conditionName(words, day.code),
-    rain,
+    chanceOfRain(words, day.rainChance),
     ...highAndLow(words, day),
   );
-  const figure = { minWidth: 36 * textScale };
 
   return (
     <View style={isOpen && styles.open}>
@@ -51,29 +87,7 @@ export function DayRow({ forecast, day, isToday, scale }: Props): ReactElement {
         onPress={() => setOpen(!isOpen)}
         style={[frames.spread, styles.row]}
       >
-        <View style={[styles.outlook, { width: 32 + 100 * textScale }]}>
-          <View style={{ width: 66 * textScale }}>
-            <Text bold>{name('short')}</Text>
-            <Text size="caption" color="muted">
-              {format.day(day.date)}
-            </Text>
-          </View>
-          <ConditionIcon code={day.code} />
-          {rain && (
-            <Text size="caption" color="rain">
-              {format.percent(day.rainChance)}
-            </Text>
-          )}
-        </View>
-        <View style={[styles.range, { flexBasis: 120 * textScale }]}>
-          <Text color="muted" tabular style={[styles.figure, figure]}>
-            {format.temperature(day.min)}
-          </Text>
-          <RangeBar day={day} scale={scale} />
-          <Text bold tabular style={[styles.figure, figure]}>
-            {format.temperature(day.max)}
-          </Text>
-        </View>
+        <DayFigures name={name('short')} day={day} scale={scale} />
       </TouchableFigures>
       {isOpen && <DayDetails forecast={forecast} day={day} />}
     </View>

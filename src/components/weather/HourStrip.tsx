@@ -50,8 +50,8 @@ export function HourStrip({
   const cellWidth = Math.round(CELL_WIDTH * textScale);
   const lifts = liftsOf(hours);
   // The hours out of view wait for the second frame.
-  const isDrawn = (cell: number): boolean =>
-    isPainted || (cell >= openAt && cell < openAt + width / cellWidth);
+  const [from, to] = isPainted ? [0, hours.length] : [openAt, openAt + width / cellWidth];
+  const roomForAll = { width: hours.length * cellWidth, paddingLeft: from * cellWidth };
 
   return (
     <ScrollView
@@ -64,10 +64,10 @@ export function HourStrip({
       }
       contentContainerStyle={styles.content}
     >
-      <View style={styles.cells}>
+      <View style={[styles.cells, roomForAll]}>
         <TemperatureCurve lifts={lifts} cellWidth={cellWidth} />
         {hours.map((hour, cell) => {
-          if (!isDrawn(cell)) return <View key={cell} style={{ width: cellWidth }} />;
+          if (cell < from || cell >= to) return null;
           const isNow = startsNow && cell === 0;
           const title = isNow ? t('common.now') : localTime(hour.time, zone);
           return (

@@ -2,10 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { OutOfDate } from '@/components/layout/dataStates';
+import { LaterCards } from '@/components/layout/LaterCards';
 import { LastLocationNote } from '@/components/places/locationNotes';
 import { CreditLink } from '@/components/ui/CreditLink';
 import { frames } from '@/components/ui/frames';
-import { LaterCards } from '@/components/ui/LaterCards';
 import { useClock } from '@/lib/hooks/useClock';
 import { useWords } from '@/lib/hooks/useWords';
 import { placeKey } from '@/lib/places/coordinates';

@@ -81,7 +81,7 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
     use: 'Определить местоположение',
     locating: 'Определяем местоположение…',
     purpose: 'Местоположение нужно только для прогноза погоды.',
-    openSettings: 'Открыть настройки устройства',
+    openSettings: 'Открыть настройки',
     lastKnown: 'В прошлый раз: {{name}}',
     showingLast: 'Показано последнее известное местоположение',
     problem: {

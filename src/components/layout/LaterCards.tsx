@@ -1,14 +1,19 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
+import { frames } from '@/components/ui/frames';
 import { space } from '@/constants/theme';
 import { useLastPainted } from '@/lib/hooks/useAfterPaint';
+
+import { useIsTabOpen } from './TabPage';
 
 interface Props {
   /** What the cards are about. Those of an earlier subject are never shown. */
   subject: string;
   children: ReactNode;
 }
+
+const HIDDEN = Platform.select<object>({ web: frames.asleep, default: { display: 'none' } });
 
 const Held = memo(
   function Held({ children }: { isHeld: boolean; children: ReactNode }): ReactNode {
@@ -20,12 +25,14 @@ const Held = memo(
 /** Cards that are drawn one frame after those above them, which therefore need not wait. */
 export function LaterCards({ subject, children }: Props): ReactElement | null {
   const painted = useLastPainted(subject);
-  if (painted === undefined) return null;
+  // Nobody waits for a hidden tab, so it is drawn in one go.
+  const drawn = useIsTabOpen() ? painted : subject;
+  if (drawn === undefined) return null;
 
   // Hiding the old cards is far quicker than taking them apart.
-  const isBehind = painted !== subject;
+  const isBehind = drawn !== subject;
   return (
-    <View style={isBehind ? styles.hidden : styles.cards}>
+    <View style={[styles.cards, isBehind && HIDDEN]}>
       <Held isHeld={isBehind}>{children}</Held>
     </View>
   );
@@ -33,5 +40,4 @@ export function LaterCards({ subject, children }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   cards: { gap: space.gap },
-  hidden: { display: 'none' },
 });
