@@ -1,4 +1,4 @@
-// Metro's inline requires pass over default imports, so all of React Native Web would run at launch.
+// Metro's inline requires skip default imports, so all of React Native Web would run at launch.
 const web = { disableImportExportTransform: false, lazyImports: () => true };
 
 module.exports = {

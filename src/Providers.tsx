@@ -18,7 +18,7 @@ import { createQueryClient } from '@/lib/queries/client';
 import type { Sources } from '@/lib/sources/types';
 import { useSettings } from '@/lib/stores/settings';
 
-// Asked for at once, so that they arrive while the router's code runs. `useFonts` reports a failure.
+// Asked for early, to arrive while the router's code runs. `useFonts` reports a failure.
 loadAsync(fontFiles).catch(() => undefined);
 
 export function Providers({

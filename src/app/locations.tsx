@@ -1,9 +1,10 @@
 import { useNavigation } from 'expo-router';
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { Sheet } from '@/components/layout/Sheet';
 import { Locations } from '@/components/places/Locations';
 import { useActiveId } from '@/lib/hooks/useActivePlace';
+import { useFrameLate } from '@/lib/hooks/useAfterPaint';
 import { useWords } from '@/lib/hooks/useWords';
 import { activatePlace } from '@/lib/stores/settings';
 
@@ -12,7 +13,7 @@ export default function LocationsSheet(): ReactElement {
   const navigation = useNavigation();
   const [isDone, setDone] = useState(false);
   // The new place's weather need not wait for a tick to move in a sheet that is closing.
-  const activeId = useDeferredValue(useActiveId());
+  const activeId = useFrameLate(useActiveId());
 
   const switchTo = useCallback(
     (id: string) => {

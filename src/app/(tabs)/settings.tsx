@@ -9,13 +9,13 @@ import { UnitSection } from '@/components/settings/UnitSection';
 import { frames } from '@/components/ui/frames';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { useLastPainted } from '@/lib/hooks/useAfterPaint';
-import { TabWordsContext, useWords } from '@/lib/hooks/useWords';
+import { useFrameLate } from '@/lib/hooks/useAfterPaint';
+import { LaggingWordsContext, useWords } from '@/lib/hooks/useWords';
 
 export default function SettingsTab(): ReactElement {
   const words = useWords();
   const { t } = words;
-  const paintedWords = useLastPainted(words) ?? words;
+  const lateWords = useFrameLate(words);
   return (
     <Page>
       <ScrollView contentContainerStyle={[frames.stack, styles.content]}>
@@ -26,9 +26,9 @@ export default function SettingsTab(): ReactElement {
         <UnitSection />
         <StorageSection />
         {/* The tick need not wait for the small print, which follows one frame later. */}
-        <TabWordsContext value={paintedWords}>
+        <LaggingWordsContext value={lateWords}>
           <AboutSections />
-        </TabWordsContext>
+        </LaggingWordsContext>
       </ScrollView>
     </Page>
   );

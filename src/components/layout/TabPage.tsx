@@ -11,7 +11,7 @@ import { View } from 'react-native';
 
 import { frames } from '@/components/ui/frames';
 import { useLastPainted } from '@/lib/hooks/useAfterPaint';
-import { useWords, TabWordsContext } from '@/lib/hooks/useWords';
+import { useWords, LaggingWordsContext } from '@/lib/hooks/useWords';
 
 const PREPARE_AFTER = 700;
 
@@ -62,9 +62,9 @@ export function TabPage({ isOpen, position, children }: Props): ReactElement {
 
   return (
     <IsOpenContext value={isOpen}>
-      <TabWordsContext value={words}>
+      <LaggingWordsContext value={words}>
         <View style={[frames.fill, isAsleep && frames.asleep]}>{isBuilt && children}</View>
-      </TabWordsContext>
+      </LaggingWordsContext>
     </IsOpenContext>
   );
 }

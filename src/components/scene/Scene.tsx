@@ -1,10 +1,11 @@
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FadeIn } from '@/components/ui/motion';
 import { useRoom } from '@/components/ui/useRoom';
 import { skies } from '@/constants/skies';
 import { space } from '@/constants/theme';
+import { useFrameLate } from '@/lib/hooks/useAfterPaint';
 import type { Sky } from '@/lib/weather/sky';
 
 import { Picture } from './Picture';
@@ -25,7 +26,7 @@ export function Scene({ sky, isAbroad = false, children }: Props): ReactElement 
   const { width, isCramped } = useRoom();
   const zoom = width / WIDTH;
   // A new place's temperature need not wait for its picture.
-  const drawnSky = useDeferredValue(sky);
+  const drawnSky = useFrameLate(sky);
   const palette = skies[drawnSky];
   // Only a change of sky fades: at launch the frames are needed for the forecast.
   const [firstSky, setFirstSky] = useState<Sky | null>(sky);

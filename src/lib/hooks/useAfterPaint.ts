@@ -20,6 +20,11 @@ export function useLastPainted<T>(value: T): T | undefined {
   return painted;
 }
 
+/** The value at first, and then each change of it one frame late. */
+export function useFrameLate<T>(value: T): T {
+  return useLastPainted(value) ?? value;
+}
+
 /** False until a frame has been painted with `isShown` true. What can wait, waits for this. */
 export function useAfterPaint(isShown: boolean = true): boolean {
   return useLastPainted(isShown) === true;

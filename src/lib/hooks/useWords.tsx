@@ -17,8 +17,8 @@ export interface Words {
 
 const WordsContext = createContext<Words | null>(null);
 
-/** A tab's own copy, so that React need not visit hidden tabs when the words change. */
-export const TabWordsContext = createContext<Words | null>(null);
+/** The copy for a part that may lag, such as a hidden tab, which React then need not visit. */
+export const LaggingWordsContext = createContext<Words | null>(null);
 
 export function WordsProvider({ children }: { children: ReactNode }): ReactElement {
   const language = useSettings((settings) => settings.language);
@@ -33,7 +33,7 @@ export function WordsProvider({ children }: { children: ReactNode }): ReactEleme
 
 /** Translations and formats in the chosen language and unit. */
 export function useWords(): Words {
-  const words = use(TabWordsContext) ?? use(WordsContext);
+  const words = use(LaggingWordsContext) ?? use(WordsContext);
   if (!words) throw new Error('useWords needs a WordsProvider above it');
   return words;
 }
