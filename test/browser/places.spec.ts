@@ -9,12 +9,16 @@ const savedNames = (page) =>
     JSON.parse(localStorage['sabo/places']).data.favourites.map(({ name }) => name),
   );
 
-async function openSheet(app, page, rows) {
-  await app.open(rows);
-  await app.chip().click();
+async function readyToDrag(page) {
   await page.getByTestId('grip').first().hover();
   // The list measures its rows before it lets one be dragged, and gives no sign when it has.
   await page.waitForTimeout(2000);
+}
+
+async function openSheet(app, page, rows) {
+  await app.open(rows);
+  await app.chip().click();
+  await readyToDrag(page);
 }
 
 /** Moves a finger from the middle of `target`, and lifts it once `held` is done. */
@@ -75,8 +79,15 @@ test('20 favourites scroll under a finger', async ({ app, page }) => {
   await expect(page.getByTestId('favourite').nth(13)).toBeInViewport();
 });
 
-test('a row dragged to the edge scrolls the list', async ({ app, page }) => {
+test('a row dragged to the edge scrolls the list, also after a visit to Add place', async ({
+  app,
+  page,
+}) => {
   await openSheet(app, page, usedPhone(someTowns(20)));
+  await app.button('Add place').click();
+  await page.getByTestId('place-option').first().hover();
+  await page.goBack();
+  await readyToDrag(page);
   const farRow = page.getByTestId('favourite').nth(19);
   await slide(page, page.getByTestId('grip').first(), 0, 500, () =>
     expect(farRow).toBeInViewport(),

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,6 +9,7 @@ import Sortable from 'react-native-sortables';
 import { frames } from '@/components/ui/frames';
 import { Icon } from '@/components/ui/Icon';
 import { colors } from '@/constants/theme';
+import { useFrameLate } from '@/lib/hooks/useAfterPaint';
 import type { Favourite } from '@/lib/places/types';
 import { deleteFavourite } from '@/lib/stores/favourites';
 
@@ -50,6 +52,7 @@ function SwipeRow({ id, children }: { id: string; children: ReactNode }): ReactE
 /** Drag a grip to reorder; swipe a row left to delete. */
 export function GestureList({ header, favourites, renderRow, startAt }: Props): ReactElement {
   const scroller = useAnimatedRef<Animated.ScrollView>();
+  const isInFront = useFrameLate(useIsFocused());
   useEffect(() => {
     scroller.current?.scrollTo({ y: startAt.current, animated: false });
   }, [scroller, startAt]);
@@ -71,6 +74,8 @@ export function GestureList({ header, favourites, renderRow, startAt }: Props): 
               fromIndex !== toIndex && reorder(key, toIndex)
             }
             scrollableRef={scroller}
+            // It runs at every frame, which would slow the typing in a screen above.
+            autoScrollEnabled={isInFront}
             customHandle
             dragActivationDelay={0}
             overDrag="vertical"
