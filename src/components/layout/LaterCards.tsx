@@ -13,7 +13,11 @@ interface Props {
   children: ReactNode;
 }
 
-const HIDDEN = Platform.select<object>({ web: frames.asleep, default: { display: 'none' } });
+const HIDDEN = Platform.select<object>({
+  // Transparent too, because older browsers ignore `asleep`.
+  web: [frames.asleep, { opacity: 0 }],
+  default: { display: 'none' },
+});
 
 const Held = memo(
   function Held({ children }: { isHeld: boolean; children: ReactNode }): ReactNode {
