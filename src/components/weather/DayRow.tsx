@@ -23,13 +23,18 @@ interface Props {
   scale: Range | null;
 }
 
+interface FiguresProps extends Pick<Props, 'day' | 'scale'> {
+  name: string;
+  mayRain: boolean;
+}
+
 const DayFigures = memo(function DayFigures({
   name,
   day,
   scale,
-}: Pick<Props, 'day' | 'scale'> & { name: string }): ReactElement {
-  const words = useWords();
-  const { format } = words;
+  mayRain,
+}: FiguresProps): ReactElement {
+  const { format } = useWords();
   const { textScale } = useRoom();
   const figure = { minWidth: 36 * textScale };
 
@@ -43,7 +48,7 @@ const DayFigures = memo(function DayFigures({
           </Text>
         </View>
         <ConditionIcon code={day.code} />
-        {chanceOfRain(words, day.rainChance) && (
+        {mayRain && (
           <Text size="caption" color="rain">
             {format.percent(day.rainChance)}
           </Text>
@@ -69,11 +74,12 @@ export function DayRow({ forecast, day, isToday, scale }: Props): ReactElement {
 
   const name = (length: 'short' | 'long'): string =>
     isToday ? t('common.today') : format.weekday(day.date, length);
+  const rain = chanceOfRain(words, day.rainChance);
   const label = spoken(
     name('long'),
     format.day(day.date),
     conditionName(words, day.code),
-    chanceOfRain(words, day.rainChance),
+    rain,
     ...highAndLow(words, day),
   );
 
@@ -87,7 +93,7 @@ export function DayRow({ forecast, day, isToday, scale }: Props): ReactElement {
         onPress={() => setOpen(!isOpen)}
         style={[frames.spread, styles.row]}
       >
-        <DayFigures name={name('short')} day={day} scale={scale} />
+        <DayFigures name={name('short')} day={day} scale={scale} mayRain={Boolean(rain)} />
       </TouchableFigures>
       {isOpen && <DayDetails forecast={forecast} day={day} />}
     </View>

@@ -1,13 +1,14 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { MINUTE } from '../calendar';
-import { CURRENT, validActiveId } from '../places/favourites';
+import { CURRENT } from '../places/favourites';
 import type { Coordinates, Fix, LocationProblem } from '../places/types';
 import { FIX_KEY } from '../queries/keys';
 import type { Sources } from '../sources/types';
-import { rememberFix, usePlaces } from '../stores/places';
+import { rememberFix } from '../stores/places';
 import { useSettings } from '../stores/settings';
 
+import { useActiveId } from './useActivePlace';
 import { useSources } from './useSources';
 
 async function takeFix(sources: Sources, mayAsk: boolean): Promise<Fix> {
@@ -19,11 +20,8 @@ async function takeFix(sources: Sources, mayAsk: boolean): Promise<Fix> {
 /** While the current location is active: one fix at opening or refresh, and never a prompt. */
 export function useSilentFix(): LocationProblem | undefined {
   const sources = useSources();
-  const favourites = usePlaces((places) => places.favourites);
-  const isFollowing = useSettings(
-    ({ onboarded, activePlaceId }) =>
-      onboarded && validActiveId(favourites, activePlaceId) === CURRENT,
-  );
+  const onboarded = useSettings((settings) => settings.onboarded);
+  const isFollowing = useActiveId() === CURRENT && onboarded;
   const { data } = useQuery({
     queryKey: FIX_KEY,
     queryFn: () => takeFix(sources, false),
