@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
 
 import { App } from '@/App';
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { registerRootComponent } from 'expo';
 import { View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { SampleMark } from './SampleMark';
 import { standIns } from './standIns';
 
 registerRootComponent(() => (
-  <View style={frames.fill}>
+  <View style={commonStyles.fill}>
     <App sources={standIns} />
     <SampleMark />
   </View>

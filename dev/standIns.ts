@@ -4,7 +4,7 @@ import type { Sources } from '@/lib/sources/types';
 import { remembered, useConnected } from './connection';
 import { sampleAir } from './samples/air';
 import { sampleRates } from './samples/rates';
-import { sampleForecast, samplePastDay } from './samples/weather';
+import { sampleForecast, sampleLastYear } from './samples/weather';
 import { sampleSearch } from './samples/world';
 
 // Long enough to see the loading states.
@@ -19,7 +19,7 @@ async function answer<T>(make: (now: number) => T): Promise<T> {
 
 export const standIns: Sources = {
   forecast: (position) => answer((now) => sampleForecast(position, now)),
-  pastDay: (position, date) => answer((now) => samplePastDay(position, date, now)),
+  lastYear: (position, date) => answer((now) => sampleLastYear(position, date, now)),
   air: (position) => answer((now) => sampleAir(position, now)),
   searchPlaces: (query, language) => answer(() => sampleSearch(query, language)),
   rates: () => answer(sampleRates),

@@ -5,15 +5,15 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { TroubleScreen } from '@/components/layout/TroubleScreen';
-import { frames } from '@/components/ui/frames';
-import { RoomProvider } from '@/components/ui/useRoom';
+import { ErrorScreen } from '@/components/layout/ErrorScreen';
+import { commonStyles } from '@/components/ui/commonStyles';
+import { LayoutProvider } from '@/components/ui/useLayout';
 import { colors } from '@/constants/theme';
 import { fontFiles } from '@/constants/typography';
 import { useAfterPaint } from '@/lib/hooks/useAfterPaint';
 import { useLaunch } from '@/lib/hooks/useLaunch';
+import { LocaleProvider } from '@/lib/hooks/useLocale';
 import { SourcesContext } from '@/lib/hooks/useSources';
-import { WordsProvider } from '@/lib/hooks/useWords';
 import { createQueryClient } from '@/lib/queries/client';
 import type { Sources } from '@/lib/sources/types';
 import { useSettings } from '@/lib/stores/settings';
@@ -34,10 +34,10 @@ export function Providers({
       <QueryClientProvider client={queryClient}>
         <StatusBar style="light" />
         <View style={styles.ground}>
-          <View style={[frames.fill, frames.column]}>
-            <RoomProvider>
+          <View style={[commonStyles.fill, commonStyles.column]}>
+            <LayoutProvider>
               <OnceLaunched>{children}</OnceLaunched>
-            </RoomProvider>
+            </LayoutProvider>
           </View>
         </View>
       </QueryClientProvider>
@@ -66,11 +66,11 @@ function OnceLaunched({ children }: { children: ReactNode }): ReactElement | nul
 
   if (!isReady) return null;
   return (
-    <WordsProvider>
+    <LocaleProvider>
       <IsRestoringProvider value={!isFullyRestored}>
-        {status === 'error' ? <TroubleScreen onRetry={retry} /> : children}
+        {status === 'error' ? <ErrorScreen onRetry={retry} /> : children}
       </IsRestoringProvider>
-    </WordsProvider>
+    </LocaleProvider>
   );
 }
 

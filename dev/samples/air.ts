@@ -31,11 +31,11 @@ function concentrations(
 
 function hourOf(climate: Climate, time: number, hour: number, hoursFromNow: number): AirHour {
   const concentration = concentrations(climate, hour, hoursFromNow);
-  const pastDay = Array.from({ length: 24 }, (_, ago) =>
+  const dayBefore = Array.from({ length: 24 }, (_, ago) =>
     concentrations(climate, hour - ago - 1, hoursFromNow - ago - 1),
   );
   const dailyIndex = (particle: Particle): number | null =>
-    particleIndex(particle, tenths(sum(pastDay.map((past) => past[particle])) / 24));
+    particleIndex(particle, tenths(sum(dayBefore.map((past) => past[particle])) / 24));
   const subIndex = {
     pm25: dailyIndex('pm25'),
     pm10: dailyIndex('pm10'),

@@ -2,7 +2,7 @@ import { HOUR, isYoungerThan, type IsoDate } from '@/lib/calendar';
 import { highest, rangeOf } from '@/lib/numbers';
 import { placeKey } from '@/lib/places/coordinates';
 import type { Coordinates } from '@/lib/places/types';
-import type { Forecast, PastDay, WeatherDay, WeatherHour } from '@/lib/weather/types';
+import type { Forecast, LastYear, WeatherDay, WeatherHour } from '@/lib/weather/types';
 import { hoursOn, localDate, localHour, type Zone } from '@/lib/zone';
 
 import { chance, climateOf, dailyWave, hourStarts, someCode, tenths } from './climate';
@@ -69,7 +69,7 @@ export function sampleForecast(position: Coordinates, now: number): Forecast {
   };
 }
 
-export function samplePastDay(position: Coordinates, date: IsoDate, now: number): PastDay {
+export function sampleLastYear(position: Coordinates, date: IsoDate, now: number): LastYear {
   const max = tenths(climateOf(position).temp - 3 + 9 * chance(placeKey(position), date));
   return { fetchedAt: now, date, max, min: tenths(max - 11) };
 }

@@ -2,7 +2,7 @@ import { DarkTheme, Stack, ThemeProvider, type ErrorBoundaryProps } from 'expo-r
 import type { ReactElement } from 'react';
 
 import { CrashScreen } from '@/components/layout/CrashScreen';
-import { TroubleScreen } from '@/components/layout/TroubleScreen';
+import { ErrorScreen } from '@/components/layout/ErrorScreen';
 import { colors } from '@/constants/theme';
 
 export const unstable_settings = {
@@ -16,7 +16,7 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 const SHEET = { presentation: 'transparentModal', animation: 'fade' } as const;
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
-  return <TroubleScreen onRetry={() => void retry()} />;
+  return <ErrorScreen onRetry={() => void retry()} />;
 }
 
 export default function RootStack(): ReactElement {

@@ -5,13 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ClosableTitle } from '@/components/layout/ClosableTitle';
 import { Page } from '@/components/layout/Page';
-import { LimitNote } from '@/components/places/LimitNote';
+import { LimitNotice } from '@/components/places/LimitNotice';
 import { TownList } from '@/components/places/TownList';
 import { WorldResults } from '@/components/places/WorldResults';
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { SearchField } from '@/components/ui/SearchField';
 import { Segmented } from '@/components/ui/Segmented';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import type { Place } from '@/lib/places/types';
 import { saveFavourite } from '@/lib/stores/favourites';
 import { activatePlace } from '@/lib/stores/settings';
@@ -19,7 +19,7 @@ import { activatePlace } from '@/lib/stores/settings';
 const SCOPES = ['uzbekistan', 'world'] as const;
 
 export default function AddPlace(): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const { bottom } = useSafeAreaInsets();
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('uzbekistan');
   const [query, setQuery] = useState('');
@@ -37,7 +37,7 @@ export default function AddPlace(): ReactElement {
 
   return (
     <Page>
-      <View style={frames.stack}>
+      <View style={commonStyles.stack}>
         <ClosableTitle>{t('places.add')}</ClosableTitle>
         <Segmented
           role="tab"
@@ -51,9 +51,9 @@ export default function AddPlace(): ReactElement {
           label={t(scope === 'world' ? 'search.placeName' : 'search.townName')}
           onChange={setQuery}
         />
-        {wasRefused && <LimitNote />}
+        {wasRefused && <LimitNotice />}
       </View>
-      <View style={[frames.fill, { paddingBottom: bottom }]}>
+      <View style={[commonStyles.fill, { paddingBottom: bottom }]}>
         <Results query={query} onPick={pick} />
       </View>
     </Page>

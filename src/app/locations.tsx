@@ -5,11 +5,11 @@ import { Sheet } from '@/components/layout/Sheet';
 import { Locations } from '@/components/places/Locations';
 import { useActiveId } from '@/lib/hooks/useActivePlace';
 import { useFrameLate } from '@/lib/hooks/useAfterPaint';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { activatePlace } from '@/lib/stores/settings';
 
 export default function LocationsSheet(): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const [isDone, setDone] = useState(false);
   // The new place's weather need not wait for a tick to move in a sheet that is closing.

@@ -37,50 +37,50 @@ function widestData(language) {
 
 /** Yields the name of each screen once it is up. */
 async function* walk(app, page, language) {
-  const words = TRANSLATIONS[language];
+  const locale = TRANSLATIONS[language];
   await app.open({ 'sabo/settings': row({ language }) });
-  await app.button(words.location.use).click();
+  await app.button(locale.location.use).click();
   await page.getByRole('alert').waitFor();
   yield 'first launch';
 
   await app.open(usedPhone([town('Nukus')], AFTERNOON, { language }), '/air');
-  await app.card(words.uv.title).waitFor();
+  await app.card(locale.uv.title).waitFor();
   yield 'a dust front';
 
   Object.assign(app, { isOffline: true, now: inTashkent('2026-10-14T21:12') });
   await app.open(widestData(language));
   await page.getByTestId('day').nth(1).click();
   yield 'Weather';
-  await app.tab(words.tabs.air).click();
-  await app.card(words.uv.title).waitFor();
+  await app.tab(locale.tabs.air).click();
+  await app.card(locale.uv.title).waitFor();
   yield 'Air';
   await app.button(/^SO₂/).click();
   await page.getByRole('dialog').waitFor();
   yield 'a pollutant';
-  await app.button(words.common.close).click();
-  await app.tab(words.tabs.rates).click();
+  await app.button(locale.common.close).click();
+  await app.tab(locale.tabs.rates).click();
   await app.text('1 USD').waitFor();
   yield 'Rates';
 
   await app.relaunch('/locations');
   await page.getByTestId('grip').first().waitFor();
   yield 'Locations';
-  await app.button(words.places.edit).click();
+  await app.button(locale.places.edit).click();
   yield 'editing the favourites';
-  await app.button(words.places.add).click();
+  await app.button(locale.places.add).click();
   await page.getByTestId('place-option').first().waitFor();
   yield 'the towns';
-  await app.tab(words.search.world).click();
+  await app.tab(locale.search.world).click();
   await page.getByRole('searchbox').fill('Lisbon');
-  await app.text(words.search.failed).waitFor();
+  await app.text(locale.search.failed).waitFor();
   yield 'a failed search';
 
   await app.relaunch('/settings');
-  await app.button(words.settings.clear).click();
+  await app.button(locale.settings.clear).click();
   await page.getByRole('alert').waitFor();
   yield 'Settings';
-  await app.tab(words.tabs.weather).click();
-  await app.text(words.status.nothingSaved).waitFor();
+  await app.tab(locale.tabs.weather).click();
+  await app.text(locale.status.nothingSaved).waitFor();
   yield 'nothing saved';
 }
 

@@ -115,7 +115,7 @@ test('a pull in airplane mode stops at once, and the connection’s return refre
 
 test('air and last year fail apart from the forecast', async () => {
   sources.air.mockRejectedValue(new Error('Refused'));
-  sources.pastDay.mockRejectedValue(new Error('Refused'));
+  sources.lastYear.mockRejectedValue(new Error('Refused'));
   await launch({ rows: usedPhone([SAMARKAND], on14th('09:00')), at: on14th('14:05') });
   await tap('Updated 14:05, Refresh');
   expect([shows(/Offline/), shows('14 Oct 2025')]).toEqual([false, true]);
@@ -125,7 +125,7 @@ test('air and last year fail apart from the forecast', async () => {
 
 test('a cold start asks for weather and air alone, and an open screen again at 30 minutes', async () => {
   const requests = () =>
-    ['forecast', 'air', 'pastDay', 'rates'].map((name) => sources[name].mock.calls.length);
+    ['forecast', 'air', 'lastYear', 'rates'].map((name) => sources[name].mock.calls.length);
   await launch({ rows: usedPhone([SAMARKAND]) });
   await wait(29 * MINUTE);
   expect(requests()).toEqual([1, 1, 0, 0]);

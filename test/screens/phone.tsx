@@ -5,7 +5,7 @@ import { Providers } from '@/Providers';
 
 import { sampleAir } from '../../dev/samples/air';
 import { sampleRates } from '../../dev/samples/rates';
-import { sampleForecast, samplePastDay } from '../../dev/samples/weather';
+import { sampleForecast, sampleLastYear } from '../../dev/samples/weather';
 import { sampleSearch } from '../../dev/samples/world';
 import { storage } from '../support/storage';
 import { AFTERNOON } from '../support/storedRows';
@@ -27,7 +27,7 @@ beforeEach(() => {
     });
   Object.assign(sources, {
     forecast: source((place) => sampleForecast(place, Date.now())),
-    pastDay: source((place, date) => samplePastDay(place, date, Date.now())),
+    lastYear: source((place, date) => sampleLastYear(place, date, Date.now())),
     air: source((place) => sampleAir(place, Date.now())),
     rates: source(() => sampleRates(Date.now())),
     searchPlaces: source(sampleSearch),

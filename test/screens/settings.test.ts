@@ -7,7 +7,7 @@ import { AFTERNOON, someTowns, town, usedPhone, userRows } from '../support/stor
 import { launch, says, shows, sources, spokenBy, tap, temperature } from './phone';
 
 const requestCount = () =>
-  ['forecast', 'air', 'pastDay', 'rates'].flatMap((name) => sources[name].mock.calls).length;
+  ['forecast', 'air', 'lastYear', 'rates'].flatMap((name) => sources[name].mock.calls).length;
 
 test('the unit changes the screens with no request', async () => {
   await launch({ rows: usedPhone([town('Samarkand')]) });

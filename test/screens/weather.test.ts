@@ -90,7 +90,7 @@ test('an open screen moves to the new day at midnight', async () => {
 
 test('last year’s difference is that of the numbers shown', async () => {
   forecastWith(({ days }) => (days[0].max = 23.6));
-  sources.pastDay.mockResolvedValue({
+  sources.lastYear.mockResolvedValue({
     fetchedAt: AFTERNOON,
     date: '2025-10-14',
     max: 20.4,

@@ -1,7 +1,7 @@
 // Writes the sample data as the providers would send it, to feed the live adapters.
 import { sampleAir } from '../../dev/samples/air';
 import { sampleRates } from '../../dev/samples/rates';
-import { sampleForecast, samplePastDay } from '../../dev/samples/weather';
+import { sampleForecast, sampleLastYear } from '../../dev/samples/weather';
 import { sampleSearch, sampleZone } from '../../dev/samples/world';
 
 const seconds = (time) => (time === null ? null : time / 1000);
@@ -45,7 +45,7 @@ const forecastAnswer = ({ fetchedAt, zone, current, hours, days }) => ({
   ),
 });
 
-const pastDayAnswer = (day, zone) => ({
+const lastYearAnswer = (day, zone) => ({
   ...zoneFields(zone),
   daily: columns([extremeFields(day, zone)]),
 });
@@ -107,7 +107,7 @@ const ratesAnswer = ({ rateDate, rows }) =>
 
 const SOURCE_BY_HOST = {
   'api.open-meteo.com': 'forecast',
-  'archive-api.open-meteo.com': 'pastDay',
+  'archive-api.open-meteo.com': 'lastYear',
   'air-quality-api.open-meteo.com': 'air',
   'geocoding-api.open-meteo.com': 'search',
   'cbu.uz': 'rates',
@@ -120,8 +120,8 @@ export function answerTo(url, now) {
   const position = { lat: Number(asked.latitude), lon: Number(asked.longitude) };
   return {
     forecast: () => forecastAnswer(sampleForecast(position, now)),
-    pastDay: () =>
-      pastDayAnswer(samplePastDay(position, asked.start_date, now), sampleZone(position, now)),
+    lastYear: () =>
+      lastYearAnswer(sampleLastYear(position, asked.start_date, now), sampleZone(position, now)),
     air: () => airAnswer(sampleAir(position, now)),
     search: () => searchAnswer(sampleSearch(asked.name, asked.language)),
     rates: () => ratesAnswer(sampleRates(now)),

@@ -6,7 +6,7 @@ import { localDate } from '@/lib/zone';
 
 import { sampleAir } from '../../dev/samples/air';
 import { sampleRates } from '../../dev/samples/rates';
-import { sampleForecast, samplePastDay } from '../../dev/samples/weather';
+import { sampleForecast, sampleLastYear } from '../../dev/samples/weather';
 
 export const inTashkent = (time) => Date.parse(`${time}+05:00`);
 
@@ -52,7 +52,7 @@ export function cacheRows(places, fetchedAt) {
     const lastYear = yearBefore(localDate(fetchedAt, forecast.zone));
     rows[rowName('forecast', place)] = row(forecast);
     rows[rowName('air', place)] = row(sampleAir(place, fetchedAt));
-    rows[rowName('lastYear', place)] = row(samplePastDay(place, lastYear, fetchedAt));
+    rows[rowName('lastYear', place)] = row(sampleLastYear(place, lastYear, fetchedAt));
   }
   return rows;
 }

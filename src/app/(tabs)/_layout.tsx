@@ -7,7 +7,7 @@ import { SaveWarning } from '@/components/layout/SaveWarning';
 import { TabBar } from '@/components/layout/TabBar';
 import { TabPage } from '@/components/layout/TabPage';
 import { Welcome } from '@/components/places/Welcome';
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { useAfterPaint } from '@/lib/hooks/useAfterPaint';
 import { useSilentFix } from '@/lib/hooks/useLocation';
 import { useSettings } from '@/lib/stores/settings';
@@ -26,7 +26,7 @@ export default function Home(): ReactElement {
 function InertUnderSheets({ children }: { children: ReactNode }): ReactElement {
   const webProps = { inert: useDeferredValue(!useIsFocused()) };
   return (
-    <View style={frames.fill} {...webProps}>
+    <View style={commonStyles.fill} {...webProps}>
       {children}
     </View>
   );

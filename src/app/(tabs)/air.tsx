@@ -18,10 +18,10 @@ export default function AirTab(): ReactElement {
 }
 
 const AirAt = memo(function AirAt({ place }: { place: Place }): ReactElement {
-  const feed = useAir(place);
+  const query = useAir(place);
   return (
-    <PlaceScreen feed={feed} skeleton={<SkeletonCards heights={CARD_HEIGHTS} />}>
-      {feed.data && <AirCards place={feed.place} series={feed.data} />}
+    <PlaceScreen query={query} skeleton={<SkeletonCards heights={CARD_HEIGHTS} />}>
+      {query.data && <AirCards place={query.place} series={query.data} />}
     </PlaceScreen>
   );
 });

@@ -15,10 +15,10 @@ export default function WeatherTab(): ReactElement {
 }
 
 const WeatherAt = memo(function WeatherAt({ place }: { place: Place }): ReactElement {
-  const feed = useForecast(place);
+  const query = useForecast(place);
   return (
-    <PlaceScreen feed={feed} skeleton={<WeatherSkeleton place={place} />}>
-      {feed.data && <WeatherCards place={feed.place} forecast={feed.data} />}
+    <PlaceScreen query={query} skeleton={<WeatherSkeleton place={place} />}>
+      {query.data && <WeatherCards place={query.place} forecast={query.data} />}
     </PlaceScreen>
   );
 });

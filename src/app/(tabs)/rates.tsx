@@ -5,31 +5,35 @@ import { NothingSaved } from '@/components/layout/dataStates';
 import { Page } from '@/components/layout/Page';
 import { RateList } from '@/components/rates/RateList';
 import { RatesHeader } from '@/components/rates/RatesHeader';
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { SearchField } from '@/components/ui/SearchField';
 import { SkeletonCards } from '@/components/ui/Skeleton';
-import { useRoom } from '@/components/ui/useRoom';
+import { useLayout } from '@/components/ui/useLayout';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { useRates } from '@/lib/hooks/useRates';
-import { useWords } from '@/lib/hooks/useWords';
 
 export default function RatesTab(): ReactElement {
-  const { t } = useWords();
-  const { isCramped } = useRoom();
-  const feed = useRates();
+  const { t } = useLocale();
+  const { isCramped } = useLayout();
+  const rates = useRates();
   const [query, setQuery] = useState('');
 
   return (
     <Page>
-      <View style={frames.stack}>
+      <View style={commonStyles.stack}>
         {/* Enlarged, the header would leave the results no room above the keyboard. */}
-        {!(isCramped && query) && <RatesHeader feed={feed} />}
+        {!(isCramped && query) && <RatesHeader query={rates} />}
         <SearchField label={t('rates.search')} onChange={setQuery} />
       </View>
-      {feed.data ? (
-        <RateList rows={feed.data.rows} query={query} onRefresh={feed.refresh} />
+      {rates.data ? (
+        <RateList rows={rates.data.rows} query={query} onRefresh={rates.refresh} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled">
-          {feed.isOffline ? <NothingSaved feed={feed} /> : <SkeletonCards heights={[196, 392]} />}
+          {rates.isOffline ? (
+            <NothingSaved query={rates} />
+          ) : (
+            <SkeletonCards heights={[196, 392]} />
+          )}
         </ScrollView>
       )}
     </Page>

@@ -6,19 +6,19 @@ import { AboutSections } from '@/components/settings/AboutSections';
 import { LanguageSection } from '@/components/settings/LanguageSection';
 import { StorageSection } from '@/components/settings/StorageSection';
 import { UnitSection } from '@/components/settings/UnitSection';
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useFrameLate } from '@/lib/hooks/useAfterPaint';
-import { LaggingWordsContext, useWords } from '@/lib/hooks/useWords';
+import { LaggingLocaleContext, useLocale } from '@/lib/hooks/useLocale';
 
 export default function SettingsTab(): ReactElement {
-  const words = useWords();
-  const { t } = words;
-  const lateWords = useFrameLate(words);
+  const locale = useLocale();
+  const { t } = locale;
+  const lateWords = useFrameLate(locale);
   return (
     <Page>
-      <ScrollView contentContainerStyle={[frames.stack, styles.content]}>
+      <ScrollView contentContainerStyle={[commonStyles.stack, styles.content]}>
         <Text role="heading" size="title" bold>
           {t('tabs.settings')}
         </Text>
@@ -26,9 +26,9 @@ export default function SettingsTab(): ReactElement {
         <UnitSection />
         <StorageSection />
         {/* The tick need not wait for the small print, which follows one frame later. */}
-        <LaggingWordsContext value={lateWords}>
+        <LaggingLocaleContext value={lateWords}>
           <AboutSections />
-        </LaggingWordsContext>
+        </LaggingLocaleContext>
       </ScrollView>
     </Page>
   );

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { OutOfDate } from '@/components/layout/dataStates';
 import { LaterCards } from '@/components/layout/LaterCards';
-import { LastLocationNote } from '@/components/places/locationNotes';
-import { frames } from '@/components/ui/frames';
+import { LastLocationNotice } from '@/components/places/locationNotices';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { colors } from '@/constants/theme';
 import type { AirSeries } from '@/lib/air/types';
 import { pastVerdictOf, verdictOf } from '@/lib/air/verdict';
@@ -16,7 +16,7 @@ import type { Place } from '@/lib/places/types';
 import { AirCredit } from './AirCredit';
 import { AqiCard } from './AqiCard';
 import { ComingDaysCard } from './ComingDaysCard';
-import { airSwatch } from './levelLook';
+import { airSwatch } from './levelStyles';
 import { NextHoursCard } from './NextHoursCard';
 import { PollutantsCard } from './PollutantsCard';
 import { UvCard } from './UvCard';
@@ -36,10 +36,10 @@ export const AirCards = memo(function AirCards({ place, series }: Props): ReactE
   const tint = airSwatch(verdict.leadingIndex).fill;
 
   return (
-    <View style={frames.stack}>
+    <View style={commonStyles.stack}>
       <LinearGradient colors={[tint, colors.ground]} locations={[0.55, 1]} style={styles.tint} />
       {isOutOfDate && <OutOfDate lastHour={moment.hour.time} zone={moment.zone} />}
-      <LastLocationNote />
+      <LastLocationNotice />
       <AqiCard verdict={verdict} />
       <LaterCards subject={placeKey(place)}>
         <PollutantsCard moment={moment} />

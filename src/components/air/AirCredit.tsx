@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { commonStyles } from '@/components/ui/commonStyles';
 import { CreditLink } from '@/components/ui/CreditLink';
-import { frames } from '@/components/ui/frames';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 
 export function AirCredit(): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <View style={styles.credit}>
       <Text size="caption" color="muted">
         {t('air.caveat')}
       </Text>
-      <View style={[frames.spread, styles.links]}>
+      <View style={[commonStyles.spread, styles.links]}>
         <Text size="caption" color="muted">
           {t('air.dataBy')}
         </Text>

@@ -2,23 +2,23 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Panel } from '@/components/ui/Card';
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Text } from '@/components/ui/Text';
-import { useRoom } from '@/components/ui/useRoom';
+import { useLayout } from '@/components/ui/useLayout';
 import { space } from '@/constants/theme';
 import { airLevel } from '@/lib/air/levels';
 import type { AirVerdict } from '@/lib/air/verdict';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 
+import { AdviceRow } from './AdviceRow';
 import { Gauge } from './Gauge';
 import { LevelBadge } from './LevelBadge';
-import { airLevelName, airSwatch } from './levelLook';
-import { Remark } from './Remark';
+import { airLevelName, airSwatch } from './levelStyles';
 import { WorseBand } from './WorseBand';
 
 export function AqiCard({ verdict }: { verdict: AirVerdict }): ReactElement {
-  const { t } = useWords();
-  const { textScale } = useRoom();
+  const { t } = useLocale();
+  const { textScale } = useLayout();
   const { aqi, trend, leadingIndex, mainPollutant } = verdict;
   const advised = airLevel(leadingIndex);
   // The one long level name does not fit beside the gauge on a small phone.
@@ -26,7 +26,7 @@ export function AqiCard({ verdict }: { verdict: AirVerdict }): ReactElement {
 
   return (
     <Panel>
-      <View style={[frames.spread, styles.reading]}>
+      <View style={[commonStyles.spread, styles.reading]}>
         <Gauge aqi={aqi} />
         <View style={[styles.level, { flexBasis: levelWidth }]}>
           <LevelBadge large swatch={airSwatch(aqi)}>
@@ -41,20 +41,20 @@ export function AqiCard({ verdict }: { verdict: AirVerdict }): ReactElement {
       </View>
       {trend === 'worse' && <WorseBand verdict={verdict} />}
       {trend === 'improving' && (
-        <Remark icon="trending-down">
+        <AdviceRow icon="trending-down">
           <Text bold color="up">
             {t('air.improving')}.
           </Text>{' '}
           {t('air.improvingText')}
-        </Remark>
+        </AdviceRow>
       )}
       {advised && (
         <>
-          <Remark icon="people-outline">{t(`airLevels.${advised}.everyone`)}</Remark>
-          <Remark icon="heart-outline">
+          <AdviceRow icon="people-outline">{t(`airLevels.${advised}.everyone`)}</AdviceRow>
+          <AdviceRow icon="heart-outline">
             {t(`airLevels.${advised}.sensitive`)}
             {mainPollutant === 'o3' && advised !== 'good' && ` ${t('air.ozoneAdvice')}`}
-          </Remark>
+          </AdviceRow>
         </>
       )}
     </Panel>

@@ -1,37 +1,37 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AccessibleGroup } from '@/components/ui/AccessibleGroup';
 import { Card } from '@/components/ui/Card';
-import { frames } from '@/components/ui/frames';
-import { Phrase } from '@/components/ui/Phrase';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Text } from '@/components/ui/Text';
-import { useRoom } from '@/components/ui/useRoom';
+import { useLayout } from '@/components/ui/useLayout';
 import { comingDays } from '@/lib/air/ahead';
 import type { AirMoment } from '@/lib/air/types';
 import { useToday } from '@/lib/hooks/useClock';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 
 import { LevelBadge } from './LevelBadge';
-import { airLevelName, airSwatch } from './levelLook';
+import { airLevelName, airSwatch } from './levelStyles';
 
 export function ComingDaysCard({ moment }: { moment: AirMoment }): ReactElement | null {
-  const { t, format } = useWords();
-  const { textScale } = useRoom();
+  const { t, format } = useLocale();
+  const { textScale } = useLayout();
   const days = comingDays(moment, useToday(moment.zone));
   if (days.length === 0) return null;
 
   return (
     <Card icon="calendar-outline" title={t('air.comingDays')} aside={t('air.highestAqi')}>
       {days.map(({ date, aqi }) => (
-        <Phrase
+        <AccessibleGroup
           key={date}
-          says={[
+          label={[
             format.weekday(date, 'long'),
             format.day(date),
             airLevelName(t, aqi),
             format.whole(aqi),
           ]}
-          style={[frames.spread, frames.ruled]}
+          style={[commonStyles.spread, commonStyles.ruled]}
         >
           <View style={{ width: 60 * textScale }}>
             <Text bold>{format.weekday(date, 'short')}</Text>
@@ -43,7 +43,7 @@ export function ComingDaysCard({ moment }: { moment: AirMoment }): ReactElement 
           <Text bold tabular style={styles.index}>
             {format.whole(aqi)}
           </Text>
-        </Phrase>
+        </AccessibleGroup>
       ))}
     </Card>
   );

@@ -3,15 +3,15 @@ import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useIsTabOpen } from '@/components/layout/TabPage';
+import { AccessibleGroup } from '@/components/ui/AccessibleGroup';
 import { useEntrance } from '@/components/ui/motion';
-import { Phrase } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, space, swatches } from '@/constants/theme';
 import { AIR_LEVELS, gaugePosition } from '@/lib/air/levels';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import type { Measure } from '@/lib/numbers';
 
-import { AIR_SWATCHES, airLevelName } from './levelLook';
+import { AIR_SWATCHES, airLevelName } from './levelStyles';
 
 const SIZE = 136;
 const OUTER = 64;
@@ -50,11 +50,11 @@ function Marker({ aqi }: { aqi: number }): ReactElement {
 }
 
 export function Gauge({ aqi }: { aqi: Measure }): ReactElement {
-  const { t, format } = useWords();
+  const { t, format } = useLocale();
   const number = format.whole(aqi);
   return (
-    <Phrase
-      says={[t('air.index'), aqi !== null && number, airLevelName(t, aqi)]}
+    <AccessibleGroup
+      label={[t('air.index'), aqi !== null && number, airLevelName(t, aqi)]}
       style={styles.gauge}
     >
       <View aria-hidden style={styles.dial}>
@@ -85,7 +85,7 @@ export function Gauge({ aqi }: { aqi: Measure }): ReactElement {
       <Text size="fixed" color="muted">
         {t('air.scale')}
       </Text>
-    </Phrase>
+    </AccessibleGroup>
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View, type TextStyle } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { colors, radius, space, type Swatch } from '@/constants/theme';
-import { useWords, type Words } from '@/lib/hooks/useWords';
+import { useLocale, type Locale } from '@/lib/hooks/useLocale';
 import { highest, rangeOf, type Measure } from '@/lib/numbers';
 import { localTime, type Zone } from '@/lib/zone';
 
@@ -29,7 +29,7 @@ interface Props {
 const SHORTEST_BAR = 5;
 const LABEL_WIDTH = 56;
 
-function summaryOf({ t, format }: Words, { title, bars, zone }: Props): string {
+function summaryOf({ t, format }: Locale, { title, bars, zone }: Props): string {
   const range = rangeOf(bars.map(({ value }) => value));
   const [low, high] = [range?.min, range?.max].map((end) =>
     bars.find(({ value }) => value === end),
@@ -57,11 +57,11 @@ function labelPlacement(bar: number, bars: number): TextStyle {
 export function HourBars(props: Props): ReactElement {
   const { bars, zone, now, height, fullAt } = props;
   const labelEvery = bars.length > 13 ? 6 : 3;
-  const words = useWords();
+  const locale = useLocale();
   const top = highest([fullAt, ...bars.map(({ value }) => value)]) || 1;
 
   return (
-    <View accessible role="img" aria-label={summaryOf(words, props)}>
+    <View accessible role="img" aria-label={summaryOf(locale, props)}>
       <View style={[styles.bars, { height }]}>
         {bars.map(({ time, value, swatch }) => (
           <View
@@ -86,7 +86,7 @@ export function HourBars(props: Props): ReactElement {
                 color={time === now ? 'text' : 'muted'}
                 style={[styles.label, labelPlacement(bar, bars.length)]}
               >
-                {time === now ? words.t('common.now') : localTime(time, zone)}
+                {time === now ? locale.t('common.now') : localTime(time, zone)}
               </Text>
             ),
         )}

@@ -5,15 +5,15 @@ import { Text } from '@/components/ui/Text';
 import { bestHours, next24Hours } from '@/lib/air/ahead';
 import type { AirMoment } from '@/lib/air/types';
 import { useToday } from '@/lib/hooks/useClock';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { localDate, localTimeSpan } from '@/lib/zone';
 
+import { AdviceRow } from './AdviceRow';
 import { HourBars } from './HourBars';
-import { airLevelName, airSwatch } from './levelLook';
-import { Remark } from './Remark';
+import { airLevelName, airSwatch } from './levelStyles';
 
 export function NextHoursCard({ moment }: { moment: AirMoment }): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const { hour, zone } = moment;
   const today = useToday(zone);
   const hours = next24Hours(moment);
@@ -30,9 +30,9 @@ export function NextHoursCard({ moment }: { moment: AirMoment }): ReactElement {
         height={68}
         fullAt={100}
       />
-      {best?.kind === 'steady' && <Remark icon="walk-outline">{t('air.steady')}</Remark>}
+      {best?.kind === 'steady' && <AdviceRow icon="walk-outline">{t('air.steady')}</AdviceRow>}
       {best && best.kind !== 'steady' && (
-        <Remark icon="walk-outline">
+        <AdviceRow icon="walk-outline">
           {t(`air.${best.kind}`)}
           {'\n'}
           <Text bold>
@@ -41,7 +41,7 @@ export function NextHoursCard({ moment }: { moment: AirMoment }): ReactElement {
             })}
           </Text>
           {best.kind === 'leastPolluted' && ` · ${airLevelName(t, best.mean, 'short')}`}
-        </Remark>
+        </AdviceRow>
       )}
     </Card>
   );

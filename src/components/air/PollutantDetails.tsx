@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OutOfDate } from '@/components/layout/dataStates';
+import { AccessibleGroup } from '@/components/ui/AccessibleGroup';
 import { Panel } from '@/components/ui/Card';
-import { frames } from '@/components/ui/frames';
-import { Phrase } from '@/components/ui/Phrase';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { periodMean, WHO_GUIDELINES } from '@/lib/air/guidelines';
@@ -12,13 +12,13 @@ import { hourIndex, tileIndex } from '@/lib/air/indices';
 import { hoursAround } from '@/lib/air/moment';
 import type { AirMoment, Pollutant } from '@/lib/air/types';
 import { useAir, useAirMoment } from '@/lib/hooks/useAir';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import type { Measure } from '@/lib/numbers';
 import type { Place } from '@/lib/places/types';
 
 import { HourBars, type Bar } from './HourBars';
 import { LevelBadge } from './LevelBadge';
-import { airLevelName, airSwatch } from './levelLook';
+import { airLevelName, airSwatch } from './levelStyles';
 
 function barsOf(moment: AirMoment, pollutant: Pollutant): Bar[] {
   return hoursAround(moment, -12, 12).map((hour) => {
@@ -38,7 +38,7 @@ export function PollutantDetails({
   place: Place;
   pollutant: Pollutant;
 }): ReactElement | null {
-  const { t, format } = useWords();
+  const { t, format } = useLocale();
   const moment = useAirMoment(useAir(place).data);
   if (!moment) return null;
 
@@ -50,7 +50,7 @@ export function PollutantDetails({
   return (
     <>
       {isOutOfDate && <OutOfDate lastHour={hour.time} zone={zone} />}
-      <View style={frames.spread}>
+      <View style={commonStyles.spread}>
         <View style={styles.amount}>
           <Text size="gauge" bold>
             {format.concentration(value)}
@@ -73,7 +73,7 @@ export function PollutantDetails({
       </Panel>
       <Panel>
         <Amount name={t('air.mean', { count: hours })} value={periodMean(moment, pollutant)} />
-        <View style={frames.ruled}>
+        <View style={commonStyles.ruled}>
           {limit === null ? (
             <Text color="muted">{t('air.noGuideline')}</Text>
           ) : (
@@ -86,16 +86,16 @@ export function PollutantDetails({
 }
 
 function Amount({ name, value }: { name: string; value: Measure }): ReactElement {
-  const { t, format } = useWords();
+  const { t, format } = useLocale();
   const amount =
     value === null
       ? t('common.noData')
       : `${format.concentration(value)} ${t('units.concentration')}`;
   return (
-    <Phrase says={[name, amount]} style={frames.spread}>
+    <AccessibleGroup label={[name, amount]} style={commonStyles.spread}>
       <Text color="muted">{name}</Text>
       <Text bold>{amount}</Text>
-    </Phrase>
+    </AccessibleGroup>
   );
 }
 

@@ -2,27 +2,27 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spoken } from '@/components/ui/AccessibleGroup';
 import { Card } from '@/components/ui/Card';
 import { Grid } from '@/components/ui/Grid';
-import { spoken } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
-import { TouchableFigures } from '@/components/ui/Touchable';
-import { useRoom } from '@/components/ui/useRoom';
+import { TouchableGroup } from '@/components/ui/Touchable';
+import { useLayout } from '@/components/ui/useLayout';
 import { colors, radius, space } from '@/constants/theme';
 import { tileIndex } from '@/lib/air/indices';
 import { AIR_LEVELS, severity } from '@/lib/air/levels';
 import { isGas, POLLUTANTS, type AirMoment, type Pollutant } from '@/lib/air/types';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 
 import { painted } from './LevelBadge';
-import { airLevelName, airSwatch } from './levelLook';
+import { airLevelName, airSwatch } from './levelStyles';
 
 const GAS_TILES = POLLUTANTS.filter(isGas);
 const SOLID_TILES = POLLUTANTS.filter((name) => !isGas(name));
 
 export function PollutantsCard({ moment }: { moment: AirMoment }): ReactElement {
-  const { t } = useWords();
-  const { isNarrow, isCramped } = useRoom();
+  const { t } = useLocale();
+  const { isNarrow, isCramped } = useLayout();
   const gasColumns = isNarrow ? 2 : 4;
 
   return (
@@ -51,7 +51,7 @@ interface TileProps {
 }
 
 function Tile({ moment, pollutant, isSlim }: TileProps): ReactElement {
-  const { t, format } = useWords();
+  const { t, format } = useLocale();
   const value = moment.hour.concentration[pollutant];
   const index = tileIndex(moment, pollutant);
   // A value without an index has no level, which is not the same as having no data.
@@ -63,7 +63,7 @@ function Tile({ moment, pollutant, isSlim }: TileProps): ReactElement {
   );
 
   return (
-    <TouchableFigures
+    <TouchableGroup
       label={label}
       onPress={() => router.navigate(`/pollutant/${pollutant}`)}
       style={styles.tile}
@@ -95,7 +95,7 @@ function Tile({ moment, pollutant, isSlim }: TileProps): ReactElement {
           {airLevelName(t, index, 'shortest')}
         </Text>
       )}
-    </TouchableFigures>
+    </TouchableGroup>
   );
 }
 

@@ -2,23 +2,23 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Text } from '@/components/ui/Text';
-import { useRoom } from '@/components/ui/useRoom';
+import { useLayout } from '@/components/ui/useLayout';
 import { isFierceUv, uvDay } from '@/lib/air/uv';
 import type { ShownAirMoment } from '@/lib/hooks/useAir';
 import { useToday } from '@/lib/hooks/useClock';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { localTime, localTimeSpan } from '@/lib/zone';
 
+import { AdviceRow } from './AdviceRow';
 import { HourBars } from './HourBars';
 import { LevelBadge } from './LevelBadge';
-import { uvLevelName, uvSwatch } from './levelLook';
-import { Remark } from './Remark';
+import { uvLevelName, uvSwatch } from './levelStyles';
 
 export function UvCard({ moment }: { moment: ShownAirMoment }): ReactElement {
-  const { t, format } = useWords();
-  const { isNarrow } = useRoom();
+  const { t, format } = useLocale();
+  const { isNarrow } = useLayout();
   const { hour, zone, isOutOfDate } = moment;
   const today = useToday(zone);
   const { daylight = [], peak, protection } = isOutOfDate ? {} : uvDay(moment, today);
@@ -30,7 +30,7 @@ export function UvCard({ moment }: { moment: ShownAirMoment }): ReactElement {
 
   return (
     <Card icon="sunny-outline" title={t('uv.title')} aside={aside}>
-      <View style={[frames.spread, styles.reading]}>
+      <View style={[commonStyles.spread, styles.reading]}>
         <Text testID="uv" size="title" bold>
           {format.whole(hour.uv)}
         </Text>
@@ -46,14 +46,16 @@ export function UvCard({ moment }: { moment: ShownAirMoment }): ReactElement {
           fullAt={6}
         />
       )}
-      {protection === 'notNeeded' && <Remark icon="sunny-outline">{t('uv.notNeeded')}</Remark>}
+      {protection === 'notNeeded' && (
+        <AdviceRow icon="sunny-outline">{t('uv.notNeeded')}</AdviceRow>
+      )}
       {typeof protection === 'object' && (
-        <Remark icon="sunny-outline">
+        <AdviceRow icon="sunny-outline">
           {t('uv.protect')}
           {isNarrow ? '\n' : ' '}
           <Text bold>{localTimeSpan(protection, zone)}</Text>
           {hour.time <= protection.to && <Text size="small" color="muted">{`\n${advice}`}</Text>}
-        </Remark>
+        </AdviceRow>
       )}
     </Card>
   );

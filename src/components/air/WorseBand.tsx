@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { frames } from '@/components/ui/frames';
+import { AccessibleGroup } from '@/components/ui/AccessibleGroup';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Icon } from '@/components/ui/Icon';
-import { Phrase } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import type { AirVerdict } from '@/lib/air/verdict';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 
 import { painted } from './LevelBadge';
-import { airLevelName, airSwatch } from './levelLook';
+import { airLevelName, airSwatch } from './levelStyles';
 
 /** Runs from edge to edge of the card, so that it outweighs the calmer AQI above it. */
 export function WorseBand({
@@ -18,21 +18,24 @@ export function WorseBand({
 }: {
   verdict: AirVerdict;
 }): ReactElement {
-  const { t, format } = useWords();
+  const { t, format } = useLocale();
   const swatch = airSwatch(leadingIndex);
   const index = format.whole(leadingIndex);
   const level = airLevelName(t, leadingIndex);
   const reason = t(aqi === null ? 'air.worseWithoutAqi' : 'air.worseText');
 
   return (
-    <Phrase says={[t('air.worse'), index, level, reason]} style={[painted(swatch), styles.band]}>
-      <View style={frames.row}>
+    <AccessibleGroup
+      label={[t('air.worse'), index, level, reason]}
+      style={[painted(swatch), styles.band]}
+    >
+      <View style={commonStyles.row}>
         <Icon name="warning" size={22} color={swatch.ink} />
         <Text size="lead" bold color={swatch.ink}>
           {t('air.worse')}
         </Text>
       </View>
-      <View style={[frames.spread, styles.reading]}>
+      <View style={[commonStyles.spread, styles.reading]}>
         <Text size="gauge" bold color={swatch.ink}>
           {index}
         </Text>
@@ -43,7 +46,7 @@ export function WorseBand({
       <Text size="small" color={swatch.ink}>
         {reason}
       </Text>
-    </Phrase>
+    </AccessibleGroup>
   );
 }
 

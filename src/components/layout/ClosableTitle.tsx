@@ -2,11 +2,11 @@ import { useNavigation } from 'expo-router';
 import { memo, useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useRoom } from '@/components/ui/useRoom';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLayout } from '@/components/ui/useLayout';
+import { useLocale } from '@/lib/hooks/useLocale';
 
 export function useClose(): () => void {
   const navigation = useNavigation();
@@ -21,17 +21,17 @@ export const ClosableTitle = memo(function ClosableTitle({
 }: {
   children: string;
 }): ReactElement {
-  const { t } = useWords();
-  const { isCramped } = useRoom();
+  const { t } = useLocale();
+  const { isCramped } = useLayout();
   const close = useClose();
   return (
-    <View style={frames.row}>
+    <View style={commonStyles.row}>
       <Text
         role="heading"
         size={isCramped ? 'body' : 'heading'}
         bold
         selectable={false}
-        style={frames.fill}
+        style={commonStyles.fill}
       >
         {children}
       </Text>

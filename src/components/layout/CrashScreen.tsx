@@ -2,13 +2,13 @@ import { router, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 
-import { TroubleScreen } from './TroubleScreen';
+import { ErrorScreen } from './ErrorScreen';
 
 /** Replaces a screen that failed to render. The other screens go on working. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
 
   function goHome(): void {
     if (router.canDismiss()) router.dismissAll();
@@ -17,8 +17,8 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   }
 
   return (
-    <TroubleScreen onRetry={() => void retry()}>
-      <Button icon="partly-sunny-outline" label={t('trouble.goHome')} onPress={goHome} />
-    </TroubleScreen>
+    <ErrorScreen onRetry={() => void retry()}>
+      <Button icon="partly-sunny-outline" label={t('errors.goHome')} onPress={goHome} />
+    </ErrorScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { space } from '@/constants/theme';
 import { useLastPainted } from '@/lib/hooks/useAfterPaint';
 
@@ -15,7 +15,7 @@ interface Props {
 
 const HIDDEN = Platform.select<object>({
   // Transparent too, because older browsers ignore `asleep`.
-  web: [frames.asleep, { opacity: 0 }],
+  web: [commonStyles.asleep, { opacity: 0 }],
   default: { display: 'none' },
 });
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { space } from '@/constants/theme';
 
 /** A full screen, clear of the status bar and the keyboard. */
@@ -12,7 +12,7 @@ export function Page({ children }: { children: ReactNode }): ReactElement {
     // Padding on Android too: edge to edge, the system no longer resizes the window.
     <KeyboardAvoidingView
       behavior="padding"
-      style={[frames.column, styles.page, { paddingTop: top + space.sm }]}
+      style={[commonStyles.column, styles.page, { paddingTop: top + space.sm }]}
     >
       {children}
     </KeyboardAvoidingView>

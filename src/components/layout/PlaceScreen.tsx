@@ -4,13 +4,13 @@ import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NothingSavedForPlace } from '@/components/places/emptyScreens';
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { colors, size, space } from '@/constants/theme';
-import type { PlaceFeed } from '@/lib/hooks/useFeed';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { usePlaceRefresh } from '@/lib/hooks/usePlaceRefresh';
-import { useWords } from '@/lib/hooks/useWords';
+import type { PlaceQuery } from '@/lib/hooks/useSavedQuery';
 import { TASHKENT, type Zone } from '@/lib/zone';
 
 import { Pill } from './Pill';
@@ -18,22 +18,22 @@ import { StatusPill } from './StatusPill';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface Props {
-  feed: PlaceFeed<{ fetchedAt: number; zone: Zone }>;
+  query: PlaceQuery<{ fetchedAt: number; zone: Zone }>;
   skeleton: ReactElement;
   children: ReactNode;
 }
 
 /** The frame of Weather and Air: cards that scroll under the place chip and the status pill. */
-export function PlaceScreen({ feed, skeleton, children }: Props): ReactElement {
-  const { t, format } = useWords();
+export function PlaceScreen({ query, skeleton, children }: Props): ReactElement {
+  const { t, format } = useLocale();
   const { top } = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(size.touch + 2 * space.sm);
   const [scrolled] = useState(() => new Animated.Value(0));
-  const refresh = usePlaceRefresh(feed);
+  const refresh = usePlaceRefresh(query);
   const refreshControl = usePullToRefresh(refresh, top + barHeight);
 
-  const name = format.placeName(feed.place);
-  const withoutData = feed.isOffline ? <NothingSavedForPlace feed={feed} /> : skeleton;
+  const name = format.placeName(query.place);
+  const withoutData = query.isOffline ? <NothingSavedForPlace query={query} /> : skeleton;
   const opacity = scrolled.interpolate({
     inputRange: [0, size.touch],
     outputRange: [0, 1],
@@ -41,11 +41,11 @@ export function PlaceScreen({ feed, skeleton, children }: Props): ReactElement {
   });
 
   return (
-    <View style={frames.fill}>
+    <View style={commonStyles.fill}>
       <View style={[styles.header, { paddingTop: top }]}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.backing, { opacity }]} />
         <View
-          style={[frames.spread, styles.bar]}
+          style={[commonStyles.spread, styles.bar]}
           onLayout={({ nativeEvent }) => setBarHeight((last) => nativeEvent.layout.height || last)}
         >
           <Pill label={t('places.change', { name })} onPress={() => router.navigate('/locations')}>
@@ -53,7 +53,7 @@ export function PlaceScreen({ feed, skeleton, children }: Props): ReactElement {
             <Text bold>{name}</Text>
             <Icon name="chevron-down" size={16} />
           </Pill>
-          <StatusPill feed={feed} zone={feed.data?.zone ?? TASHKENT} onRefresh={refresh} />
+          <StatusPill query={query} zone={query.data?.zone ?? TASHKENT} onRefresh={refresh} />
         </View>
       </View>
       <ScrollView
@@ -63,7 +63,7 @@ export function PlaceScreen({ feed, skeleton, children }: Props): ReactElement {
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.content, { paddingTop: top + barHeight }]}
       >
-        {feed.data ? children : withoutData}
+        {query.data ? children : withoutData}
       </ScrollView>
     </View>
   );

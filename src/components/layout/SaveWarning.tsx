@@ -2,26 +2,26 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Note } from '@/components/ui/Note';
+import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/theme';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { isPresent } from '@/lib/numbers';
 import { useFailedSaves } from '@/lib/stores/savedStore';
 
 export function SaveWarning(): ReactElement | null {
-  const { t } = useWords();
+  const { t } = useLocale();
   const retries = Object.values(useFailedSaves()).filter(isPresent);
   if (retries.length === 0) return null;
 
   return (
     <View style={styles.margin}>
-      <Note text={t('trouble.notSaved')}>
+      <Notice text={t('errors.notSaved')}>
         <Button
           icon="refresh-outline"
           label={t('common.tryAgain')}
           onPress={() => retries.forEach((retry) => retry())}
         />
-      </Note>
+      </Notice>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, PanResponder, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { useEntrance } from '@/components/ui/motion';
 import { colors, radius, size, space } from '@/constants/theme';
 import { afterPaint } from '@/lib/hooks/useAfterPaint';
@@ -47,7 +47,7 @@ export function Sheet({ title, isDone = false, children }: Props): ReactElement 
       aria-hidden={isDone}
       style={[
         styles.scrim,
-        isDone && [styles.hidden, frames.asleep],
+        isDone && [styles.hidden, commonStyles.asleep],
         { paddingTop: insets.top + size.touch },
       ]}
     >
@@ -58,7 +58,7 @@ export function Sheet({ title, isDone = false, children }: Props): ReactElement 
         aria-modal
         aria-label={title}
         onAccessibilityEscape={close}
-        style={[frames.column, styles.panel, placement]}
+        style={[commonStyles.column, styles.panel, placement]}
       >
         <View {...panHandlers} style={styles.top}>
           <View style={styles.grabber} />

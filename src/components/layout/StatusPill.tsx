@@ -1,32 +1,32 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { spoken } from '@/components/ui/AccessibleGroup';
 import { Icon } from '@/components/ui/Icon';
-import { spoken } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
-import { useRoom } from '@/components/ui/useRoom';
+import { useLayout } from '@/components/ui/useLayout';
 import { colors, radius } from '@/constants/theme';
 import { useToday } from '@/lib/hooks/useClock';
-import type { Feed } from '@/lib/hooks/useFeed';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
+import type { SavedQuery } from '@/lib/hooks/useSavedQuery';
 import { localDate, localTime, type Zone } from '@/lib/zone';
 
 import { Pill } from './Pill';
 
 interface Props {
-  feed: Feed<{ fetchedAt: number }>;
+  query: SavedQuery<{ fetchedAt: number }>;
   zone: Zone;
   onRefresh: () => unknown;
 }
 
 /** When the data was fetched, and whether Sabo is offline. A tap refreshes, as a pull does. */
 export function StatusPill({
-  feed: { data, isOffline, isFetching },
+  query: { data, isOffline, isFetching },
   zone,
   onRefresh,
 }: Props): ReactElement {
-  const { t, format } = useWords();
-  const { textScale } = useRoom();
+  const { t, format } = useLocale();
+  const { textScale } = useLayout();
   const today = useToday(zone);
 
   const stamp = (at: number): string =>

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, space } from '@/constants/theme';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 
 const TABS = [
   { route: 'index', title: 'tabs.weather', icon: 'partly-sunny' },
@@ -25,7 +25,7 @@ const Tab = memo(function Tab({
   isOpen,
   navigation,
 }: TabProps): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const color = isOpen ? 'accent' : 'muted';
   return (
     <Touchable

@@ -9,9 +9,9 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { useLastPainted } from '@/lib/hooks/useAfterPaint';
-import { useWords, LaggingWordsContext } from '@/lib/hooks/useWords';
+import { useLocale, LaggingLocaleContext } from '@/lib/hooks/useLocale';
 
 const PREPARE_AFTER = 700;
 
@@ -54,17 +54,19 @@ interface Props {
 
 /** Hidden tabs are built one by one after launch, and never hold up the open one. */
 export function TabPage({ isOpen, position, children }: Props): ReactElement {
-  const words = useLagWhile(!isOpen, useWords());
+  const locale = useLagWhile(!isOpen, useLocale());
   const isBuilt = useIsBuilt(isOpen, PREPARE_AFTER * (position + 1));
 
   // Built or reworded, a hidden tab stays awake for a frame, so that opening it needs no layout.
-  const isAsleep = useLastPainted(isBuilt && words) === words && !isOpen;
+  const isAsleep = useLastPainted(isBuilt && locale) === locale && !isOpen;
 
   return (
     <IsOpenContext value={isOpen}>
-      <LaggingWordsContext value={words}>
-        <View style={[frames.fill, isAsleep && frames.asleep]}>{isBuilt && children}</View>
-      </LaggingWordsContext>
+      <LaggingLocaleContext value={locale}>
+        <View style={[commonStyles.fill, isAsleep && commonStyles.asleep]}>
+          {isBuilt && children}
+        </View>
+      </LaggingLocaleContext>
     </IsOpenContext>
   );
 }

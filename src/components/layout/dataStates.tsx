@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Message } from '@/components/ui/Message';
-import { Note } from '@/components/ui/Note';
-import type { Feed } from '@/lib/hooks/useFeed';
-import { useWords } from '@/lib/hooks/useWords';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { useLocale } from '@/lib/hooks/useLocale';
+import type { SavedQuery } from '@/lib/hooks/useSavedQuery';
 import type { Zone } from '@/lib/zone';
 
-export function NothingSaved({ feed }: { feed: Feed<unknown> }): ReactElement {
-  const { t } = useWords();
+export function NothingSaved({ query }: { query: SavedQuery<unknown> }): ReactElement {
+  const { t } = useLocale();
   return (
-    <Message
+    <EmptyState
       icon="cloud-offline-outline"
       title={t('status.nothingSaved')}
       text={t('status.loadsByItself')}
@@ -18,18 +18,18 @@ export function NothingSaved({ feed }: { feed: Feed<unknown> }): ReactElement {
       <Button
         icon="refresh-outline"
         label={t('common.tryAgain')}
-        isBusy={feed.isFetching}
-        onPress={() => void feed.refresh()}
+        isBusy={query.isFetching}
+        onPress={() => void query.refresh()}
       />
-    </Message>
+    </EmptyState>
   );
 }
 
 export function OutOfDate({ lastHour, zone }: { lastHour: number; zone: Zone }): ReactElement {
-  const { t, format } = useWords();
+  const { t, format } = useLocale();
   const time = format.dayAndTime(lastHour, zone);
   return (
-    <Note
+    <Notice
       icon="time-outline"
       title={t('status.outOfDate')}
       text={t('status.lastSavedHour', { time })}

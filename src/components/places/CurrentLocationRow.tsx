@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { frames } from '@/components/ui/frames';
+import { spoken } from '@/components/ui/AccessibleGroup';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { spoken } from '@/components/ui/Phrase';
 import { Touchable } from '@/components/ui/Touchable';
-import { useRoom } from '@/components/ui/useRoom';
+import { useLayout } from '@/components/ui/useLayout';
 import { space } from '@/constants/theme';
+import { useLocale } from '@/lib/hooks/useLocale';
 import type { LocationRequest } from '@/lib/hooks/useLocation';
-import { useWords } from '@/lib/hooks/useWords';
 import { CURRENT, favouriteAt } from '@/lib/places/favourites';
 import { namedForSaving, placeOfFix } from '@/lib/places/fixes';
 import type { Coordinates, Place } from '@/lib/places/types';
@@ -30,8 +30,8 @@ export function CurrentLocationRow({
   onSwitch,
   onSave,
 }: Props): ReactElement {
-  const { t, format } = useWords();
-  const { isCramped } = useRoom();
+  const { t, format } = useLocale();
+  const { isCramped } = useLayout();
   const {
     favourites,
     fixes: [fix],
@@ -47,12 +47,12 @@ export function CurrentLocationRow({
   const detail = isLocating ? t('location.locating') : (whereabouts ?? t('location.use'));
 
   return (
-    <View style={[frames.card, !isCramped && styles.row]}>
+    <View style={[commonStyles.card, !isCramped && styles.row]}>
       <Touchable
         label={spoken(t('places.current'), detail, isActive && t('places.active'))}
         disabled={isLocating}
         onPress={() => (fix ? follow() : request(follow))}
-        style={[frames.listRow, !isCramped && frames.fill]}
+        style={[commonStyles.listRow, !isCramped && commonStyles.fill]}
       >
         {!isCramped && <Icon name="navigate" size={20} color="accent" />}
         <PlaceName name={t('places.current')} detail={detail} isActive={isActive} />

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { frames } from '@/components/ui/frames';
+import { spoken } from '@/components/ui/AccessibleGroup';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { IconButton } from '@/components/ui/IconButton';
-import { spoken } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { ConditionIcon } from '@/components/weather/ConditionIcon';
@@ -11,7 +11,7 @@ import { conditionName } from '@/components/weather/wording';
 import { space } from '@/constants/theme';
 import { useClock } from '@/lib/hooks/useClock';
 import { useSavedForecast } from '@/lib/hooks/useForecast';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import type { Favourite } from '@/lib/places/types';
 import { usePlaces } from '@/lib/stores/places';
 import { weatherAt } from '@/lib/weather/outlook';
@@ -32,13 +32,13 @@ export const FavouriteRow = memo(function FavouriteRow({
   onSwitch,
 }: Props): ReactElement {
   const tap = useTapNotSwipe(() => onSwitch(favourite.id));
-  const words = useWords();
-  const { t, format } = words;
+  const locale = useLocale();
+  const { t, format } = locale;
   const forecast = useSavedForecast(favourite);
   const weather = useClock((now) => forecast && weatherAt(forecast, now));
   const [name, area] = [format.placeName(favourite), format.placeArea(favourite)];
   const outside = weather
-    ? [format.temperature(weather.temp), conditionName(words, weather.code)]
+    ? [format.temperature(weather.temp), conditionName(locale, weather.code)]
     : [];
 
   return (
@@ -46,11 +46,11 @@ export const FavouriteRow = memo(function FavouriteRow({
       label={spoken(name, area, ...outside, isActive && t('places.active'))}
       testID="favourite"
       {...tap}
-      style={[frames.spread, styles.row, styles.inset]}
+      style={[commonStyles.spread, styles.row, styles.inset]}
     >
       <PlaceName name={name} detail={area} isActive={isActive} />
       {weather && (
-        <View style={frames.row}>
+        <View style={commonStyles.row}>
           <ConditionIcon code={weather.code} isDay={weather.isDay} />
           <Text size="heading" bold tabular style={styles.temperature}>
             {format.temperature(weather.temp)}
@@ -73,14 +73,14 @@ export function EditableFavouriteRow({
   isActive,
   onDelete,
 }: EditableProps): ReactElement {
-  const { t, format } = useWords();
+  const { t, format } = useLocale();
   const favourites = usePlaces((places) => places.favourites);
   const { id } = favourite;
   const position = favourites.findIndex((other) => other.id === id);
   const name = format.placeName(favourite);
 
   return (
-    <View style={[frames.spread, styles.row]}>
+    <View style={[commonStyles.spread, styles.row]}>
       <PlaceName name={name} detail={format.placeArea(favourite)} isActive={isActive} />
       <View style={styles.buttons}>
         <IconButton

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Panel } from '@/components/ui/Card';
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Caption } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { size, space } from '@/constants/theme';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { MAX_FAVOURITES } from '@/lib/places/favourites';
 
 interface Props {
@@ -17,11 +17,11 @@ interface Props {
 }
 
 export function FavouritesCaption({ count, isEditing, onToggleEditing }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const action = t(isEditing ? 'places.done' : 'places.edit');
   return (
     <>
-      <View style={[frames.spread, styles.line]}>
+      <View style={[commonStyles.spread, styles.line]}>
         <Caption>{t('places.favourites', { saved: count, most: MAX_FAVOURITES })}</Caption>
         {count > 0 && (
           <Touchable label={action} onPress={onToggleEditing} style={styles.action}>

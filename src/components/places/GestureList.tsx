@@ -6,7 +6,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Icon } from '@/components/ui/Icon';
 import { colors } from '@/constants/theme';
 import { useFrameLate } from '@/lib/hooks/useAfterPaint';
@@ -66,7 +66,7 @@ export function GestureList({ header, favourites, renderRow, startAt }: Props): 
     <GestureHandlerRootView style={listStyles.fitted}>
       <Animated.ScrollView ref={scroller} contentContainerStyle={listStyles.content}>
         {header}
-        <View style={frames.card}>
+        <View style={commonStyles.card}>
           <Sortable.Grid
             data={favourites}
             renderItem={renderItem}

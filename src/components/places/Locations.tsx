@@ -5,8 +5,8 @@ import { useThrottledCallback } from 'use-debounce';
 
 import { Button } from '@/components/ui/Button';
 import { space } from '@/constants/theme';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { useLocationRequest } from '@/lib/hooks/useLocation';
-import { useWords } from '@/lib/hooks/useWords';
 import { CURRENT } from '@/lib/places/favourites';
 import type { Favourite } from '@/lib/places/types';
 import { deleteFavourite, saveFavourite } from '@/lib/stores/favourites';
@@ -16,8 +16,8 @@ import { CurrentLocationRow } from './CurrentLocationRow';
 import { FavouriteList } from './FavouriteList';
 import { EditableFavouriteRow, FavouriteRow } from './FavouriteRow';
 import { FavouritesCaption } from './FavouritesCaption';
-import { LimitNote } from './LimitNote';
-import { LocationProblemNote } from './locationNotes';
+import { LimitNotice } from './LimitNotice';
+import { LocationProblemNotice } from './locationNotices';
 import { PickPlaceButton } from './placeButtons';
 
 interface Props {
@@ -28,7 +28,7 @@ interface Props {
 const DOUBLE_TAP_TIME = 400;
 
 export const Locations = memo(function Locations({ activeId, onSwitch }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const favourites = usePlaces((places) => places.favourites);
   // Held here, because the list rebuilds its header when the gestures arrive.
   const location = useLocationRequest();
@@ -61,11 +61,11 @@ export const Locations = memo(function Locations({ activeId, onSwitch }: Props):
                 onSave={(place) => setRefused(!saveFavourite(place))}
               />
               {location.problem && (
-                <LocationProblemNote problem={location.problem}>
+                <LocationProblemNotice problem={location.problem}>
                   <PickPlaceButton />
-                </LocationProblemNote>
+                </LocationProblemNotice>
               )}
-              {wasRefused && <LimitNote />}
+              {wasRefused && <LimitNotice />}
             </View>
             <FavouritesCaption
               count={favourites.length}

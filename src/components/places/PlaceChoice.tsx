@@ -4,7 +4,7 @@ import { useLocationRequest, useSilentFix } from '@/lib/hooks/useLocation';
 import { CURRENT } from '@/lib/places/favourites';
 import { activatePlace } from '@/lib/stores/settings';
 
-import { LocationProblemNote } from './locationNotes';
+import { LocationProblemNotice } from './locationNotices';
 import { LocateButton, PickPlaceButton } from './placeButtons';
 
 /** The two ways to get a first place, and why the first of them failed, if it did. */
@@ -16,7 +16,7 @@ export function PlaceChoice(): ReactElement {
   return (
     <>
       {/* A permission that nobody asked for needs no excuse. */}
-      {problem && problem !== 'lapsed' && <LocationProblemNote problem={problem} />}
+      {problem && problem !== 'lapsed' && <LocationProblemNotice problem={problem} />}
       <LocateButton isLocating={isLocating} onPress={() => request(() => activatePlace(CURRENT))} />
       <PickPlaceButton />
     </>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useRoom } from '@/components/ui/useRoom';
+import { useLayout } from '@/components/ui/useLayout';
 
 export function PlaceName({
   name,
@@ -15,10 +15,10 @@ export function PlaceName({
   detail: string;
   isActive: boolean;
 }): ReactElement {
-  const { textScale } = useRoom();
+  const { textScale } = useLayout();
   return (
     <View style={[styles.names, { flexBasis: 110 * textScale }]}>
-      <View style={frames.row}>
+      <View style={commonStyles.row}>
         <Text bold color={isActive ? 'accent' : 'text'}>
           {name}
         </Text>

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { frames } from '@/components/ui/frames';
+import { spoken } from '@/components/ui/AccessibleGroup';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Icon } from '@/components/ui/Icon';
-import { spoken } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { favouriteAt } from '@/lib/places/favourites';
 import type { Place } from '@/lib/places/types';
 import { usePlaces } from '@/lib/stores/places';
@@ -19,7 +19,7 @@ interface Props {
 
 /** A town or a search result, starred when it is a favourite already. */
 export function PlaceOption({ place, withArea, onPick }: Props): ReactElement {
-  const { t, format } = useWords();
+  const { t, format } = useLocale();
   const isSaved = usePlaces(({ favourites }) => favouriteAt(favourites, place) !== undefined);
   const name = format.placeName(place);
   const area = withArea && format.placeArea(place);
@@ -29,9 +29,9 @@ export function PlaceOption({ place, withArea, onPick }: Props): ReactElement {
       label={spoken(name, area, isSaved && t('places.saved'))}
       testID="place-option"
       onPress={() => onPick(place)}
-      style={frames.listRow}
+      style={commonStyles.listRow}
     >
-      <View style={frames.fill}>
+      <View style={commonStyles.fill}>
         <Text>{name}</Text>
         {area ? (
           <Text size="small" color="muted">

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Icon } from '@/components/ui/Icon';
 import { colors, size, space } from '@/constants/theme';
 import { useAfterPaint } from '@/lib/hooks/useAfterPaint';
@@ -39,7 +39,7 @@ export function StillList({
       contentContainerStyle={listStyles.content}
     >
       {header}
-      <View style={favourites.length > 0 && frames.card}>
+      <View style={favourites.length > 0 && commonStyles.card}>
         {drawn.map((favourite) => (
           <View key={favourite.id} style={listStyles.row}>
             <Grip />

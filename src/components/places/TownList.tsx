@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 
+import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
-import { Message } from '@/components/ui/Message';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { useMatches } from '@/lib/hooks/useMatches';
-import { useWords } from '@/lib/hooks/useWords';
 import { townFilter, placeOfTown, REGION_CODES, TOWNS, townsOf } from '@/lib/places/towns';
 import type { BundledTown, Place } from '@/lib/places/types';
 
@@ -30,7 +30,7 @@ export const TownList = memo(function TownList({
   query: string;
   onPick: OnPick;
 }): ReactElement {
-  const { t, language } = useWords();
+  const { t, language } = useLocale();
   const matches = useMatches(townFilter, TOWNS, query);
   const groups = matches
     ? [{ items: matches }]
@@ -46,7 +46,7 @@ export const TownList = memo(function TownList({
       keyOf={(town) => town.id}
       renderRow={(town) => <TownOption town={town} withArea={matches !== null} onPick={onPick} />}
       ListEmptyComponent={
-        <Message icon="search" title={t('common.nothingFound')} text={t('search.noTown')} />
+        <EmptyState icon="search" title={t('common.nothingFound')} text={t('search.noTown')} />
       }
     />
   );

@@ -4,11 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SceneScreen } from '@/components/layout/SceneScreen';
 import { Scene } from '@/components/scene/Scene';
 import { LanguageSection } from '@/components/settings/LanguageSection';
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 
 import { PlaceChoice } from './PlaceChoice';
 
@@ -17,7 +17,7 @@ const HEIGHT_FOR_THE_LOGO = 760;
 export function Welcome(): ReactElement {
   // On a short phone, the logo would push "Pick a place" out of sight.
   const isTall = useWindowDimensions().height >= HEIGHT_FOR_THE_LOGO;
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <SceneScreen>
       <Scene sky="dawn">
@@ -31,10 +31,10 @@ export function Welcome(): ReactElement {
           </Text>
         </View>
       </Scene>
-      <View style={[frames.stack, styles.step]}>
+      <View style={[commonStyles.stack, styles.step]}>
         <LanguageSection caption={t('welcome.chooseLanguage')} />
       </View>
-      <View style={[frames.stack, styles.step]}>
+      <View style={[commonStyles.stack, styles.step]}>
         <PlaceChoice />
         <Text size="small" color="muted" centered>
           {t('location.purpose')}

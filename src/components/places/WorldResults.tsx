@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { CreditLink } from '@/components/ui/CreditLink';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
-import { Message } from '@/components/ui/Message';
 import { SkeletonCards } from '@/components/ui/Skeleton';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { useWorldSearch, type WorldSearch } from '@/lib/hooks/useWorldSearch';
 import type { Place } from '@/lib/places/types';
 
@@ -18,7 +18,7 @@ export function WorldResults({
   query: string;
   onPick: (place: Place) => void;
 }): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const search = useWorldSearch(query);
   const { places } = search;
 
@@ -37,25 +37,31 @@ export function WorldResults({
 }
 
 function NoResults({ search }: { search: WorldSearch }): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   switch (search.state) {
     case 'waiting':
       return (
-        <Message icon="earth-outline" title={t('search.worldTitle')} text={t('search.worldHint')} />
+        <EmptyState
+          icon="earth-outline"
+          title={t('search.worldTitle')}
+          text={t('search.worldHint')}
+        />
       );
     case 'searching':
       return <SkeletonCards label={t('search.searching')} heights={[60, 60, 60]} />;
     case 'answered':
-      return <Message icon="search" title={t('common.nothingFound')} text={t('search.tryLatin')} />;
+      return (
+        <EmptyState icon="search" title={t('common.nothingFound')} text={t('search.tryLatin')} />
+      );
     case 'failed':
       return (
-        <Message
+        <EmptyState
           icon="cloud-offline-outline"
           title={t('search.failed')}
           text={t('search.failedHint')}
         >
           <Button icon="refresh-outline" label={t('common.tryAgain')} onPress={search.retry} />
-        </Message>
+        </EmptyState>
       );
   }
 }

@@ -4,35 +4,35 @@ import { View } from 'react-native';
 import { NothingSaved } from '@/components/layout/dataStates';
 import { SceneScreen } from '@/components/layout/SceneScreen';
 import { Scene } from '@/components/scene/Scene';
-import { frames } from '@/components/ui/frames';
-import { Message } from '@/components/ui/Message';
-import type { PlaceFeed } from '@/lib/hooks/useFeed';
-import { useWords } from '@/lib/hooks/useWords';
+import { commonStyles } from '@/components/ui/commonStyles';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useLocale } from '@/lib/hooks/useLocale';
+import type { PlaceQuery } from '@/lib/hooks/useSavedQuery';
 import { isAbroad } from '@/lib/places/abroad';
 import { NEUTRAL_SKY } from '@/lib/weather/sky';
 
-import { LastLocationNote } from './locationNotes';
+import { LastLocationNotice } from './locationNotices';
 import { PlaceChoice } from './PlaceChoice';
 
 export function NoPlace(): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <SceneScreen>
       <Scene sky="dawn" />
-      <Message icon="location" title={t('welcome.noPlaceTitle')} text={t('welcome.noPlaceText')}>
+      <EmptyState icon="location" title={t('welcome.noPlaceTitle')} text={t('welcome.noPlaceText')}>
         <PlaceChoice />
-      </Message>
+      </EmptyState>
     </SceneScreen>
   );
 }
 
-export function NothingSavedForPlace({ feed }: { feed: PlaceFeed<unknown> }): ReactElement {
+export function NothingSavedForPlace({ query }: { query: PlaceQuery<unknown> }): ReactElement {
   return (
     <>
-      <Scene sky={NEUTRAL_SKY} isAbroad={isAbroad(feed.place)} />
-      <NothingSaved feed={feed} />
-      <View style={frames.stack}>
-        <LastLocationNote />
+      <Scene sky={NEUTRAL_SKY} isAbroad={isAbroad(query.place)} />
+      <NothingSaved query={query} />
+      <View style={commonStyles.stack}>
+        <LastLocationNotice />
       </View>
     </>
   );

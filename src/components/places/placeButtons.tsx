@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 
 export function PickPlaceButton(): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <Button icon="search" label={t('places.pick')} onPress={() => router.navigate('/add-place')} />
   );
@@ -17,7 +17,7 @@ interface LocateProps {
 }
 
 export function LocateButton({ isLocating, onPress }: LocateProps): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <Button
       primary

@@ -2,10 +2,10 @@ import { memo, useMemo, type ReactElement } from 'react';
 
 import { usePullToRefresh } from '@/components/layout/usePullToRefresh';
 import { CreditLink } from '@/components/ui/CreditLink';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
-import { Message } from '@/components/ui/Message';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { useMatches } from '@/lib/hooks/useMatches';
-import { useWords } from '@/lib/hooks/useWords';
 import { inListOrder, isPinned, rateFilter } from '@/lib/rates/list';
 import type { Rate } from '@/lib/rates/types';
 
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export const RateList = memo(function RateList({ rows, query, onRefresh }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const refreshControl = usePullToRefresh(onRefresh);
   const rates = useMemo(() => inListOrder(rows), [rows]);
   const matches = useMatches(rateFilter, rates, query);
@@ -37,7 +37,7 @@ export const RateList = memo(function RateList({ rows, query, onRefresh }: Props
       renderRow={(rate) => <RateRow rate={rate} />}
       refreshControl={refreshControl}
       ListEmptyComponent={
-        <Message icon="search" title={t('common.nothingFound')} text={t('rates.noMatch')} />
+        <EmptyState icon="search" title={t('common.nothingFound')} text={t('rates.noMatch')} />
       }
       ListFooterComponent={<CreditLink source="bank" />}
     />

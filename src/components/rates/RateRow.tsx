@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { frames } from '@/components/ui/frames';
+import { AccessibleGroup } from '@/components/ui/AccessibleGroup';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Icon } from '@/components/ui/Icon';
-import { Phrase } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
-import { useRoom } from '@/components/ui/useRoom';
+import { useLayout } from '@/components/ui/useLayout';
 import { colors, radius, space, type ColorName } from '@/constants/theme';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { NAME_FIELD } from '@/lib/language';
 import { directionOf, flagOf, type Direction } from '@/lib/rates/list';
 import type { Rate } from '@/lib/rates/types';
@@ -20,8 +20,8 @@ const CHANGE_COLORS: Record<Direction, ColorName> = {
 };
 
 export const RateRow = memo(function RateRow({ rate }: { rate: Rate }): ReactElement {
-  const { t, format, language } = useWords();
-  const { isCramped } = useRoom();
+  const { t, format, language } = useLocale();
+  const { isCramped } = useLayout();
   const units = `${rate.nominal} ${rate.code}`;
   const name = rate[NAME_FIELD[language]];
   const direction = directionOf(rate);
@@ -31,10 +31,10 @@ export const RateRow = memo(function RateRow({ rate }: { rate: Rate }): ReactEle
   });
 
   return (
-    <Phrase
-      says={[units, name, `${format.money(rate.rate)} ${t('units.money')}`, change]}
+    <AccessibleGroup
+      label={[units, name, `${format.money(rate.rate)} ${t('units.money')}`, change]}
       testID="rate"
-      style={[frames.listRow, styles.row]}
+      style={[commonStyles.listRow, styles.row]}
     >
       {!isCramped && (
         <View aria-hidden style={styles.flag}>
@@ -47,8 +47,8 @@ export const RateRow = memo(function RateRow({ rate }: { rate: Rate }): ReactEle
           )}
         </View>
       )}
-      <View style={frames.fill}>
-        <View style={frames.spread}>
+      <View style={commonStyles.fill}>
+        <View style={commonStyles.spread}>
           <Text bold>{units}</Text>
           <Text bold tabular>
             {format.money(rate.rate)}{' '}
@@ -57,7 +57,7 @@ export const RateRow = memo(function RateRow({ rate }: { rate: Rate }): ReactEle
             </Text>
           </Text>
         </View>
-        <View style={isCramped ? frames.spread : styles.line}>
+        <View style={isCramped ? commonStyles.spread : styles.line}>
           <Text size="small" color="muted">
             {name}
           </Text>
@@ -66,7 +66,7 @@ export const RateRow = memo(function RateRow({ rate }: { rate: Rate }): ReactEle
           </Text>
         </View>
       </View>
-    </Phrase>
+    </AccessibleGroup>
   );
 });
 

@@ -2,30 +2,30 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { StatusPill } from '@/components/layout/StatusPill';
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Text } from '@/components/ui/Text';
-import type { Feed } from '@/lib/hooks/useFeed';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
+import type { SavedQuery } from '@/lib/hooks/useSavedQuery';
 import type { RateSet } from '@/lib/rates/types';
 import { TASHKENT } from '@/lib/zone';
 
-export function RatesHeader({ feed }: { feed: Feed<RateSet> }): ReactElement {
-  const { t, format } = useWords();
+export function RatesHeader({ query }: { query: SavedQuery<RateSet> }): ReactElement {
+  const { t, format } = useLocale();
   return (
     <View>
-      <View style={frames.spread}>
+      <View style={commonStyles.spread}>
         <Text role="heading" size="title" bold>
           {t('tabs.rates')}
         </Text>
-        <StatusPill feed={feed} zone={TASHKENT} onRefresh={feed.refresh} />
+        <StatusPill query={query} zone={TASHKENT} onRefresh={query.refresh} />
       </View>
-      <View style={frames.spread}>
+      <View style={commonStyles.spread}>
         <Text size="small" color="muted">
           {t('credits.bank.name')}
         </Text>
-        {feed.data && (
+        {query.data && (
           <Text size="small" bold>
-            {format.date(feed.data.rateDate)}
+            {format.date(query.data.rateDate)}
           </Text>
         )}
       </View>

@@ -4,9 +4,9 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { SkyPalette } from '@/constants/skies';
 import { colors } from '@/constants/theme';
 
-import { Heavens } from './Heavens';
 import { Hills, Registan } from './Landscape';
 import { GROUND, HEIGHT, WIDTH } from './shapes';
+import { SkyObjects } from './SkyObjects';
 
 interface Props {
   palette: SkyPalette;
@@ -43,7 +43,7 @@ export const Picture = memo(function Picture({
         </LinearGradient>
       </Defs>
       <Rect width={WIDTH} height={HEIGHT - 2} fill={`url(#${sky})`} />
-      {!isSkyBare && <Heavens palette={palette} />}
+      {!isSkyBare && <SkyObjects palette={palette} />}
       <Hills palette={palette} />
       {!isAbroad && <Registan palette={palette} />}
       <Rect y={GROUND} width={WIDTH} height={HEIGHT - GROUND - 2} fill={palette.shade} />

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FadeIn } from '@/components/ui/motion';
-import { useRoom } from '@/components/ui/useRoom';
+import { useLayout } from '@/components/ui/useLayout';
 import { skies } from '@/constants/skies';
 import { space } from '@/constants/theme';
 import { useFrameLate } from '@/lib/hooks/useAfterPaint';
@@ -23,7 +23,7 @@ const TEXT_FLOOR = 250;
 
 /** The sky reaches up behind the header, and the ground down behind whatever follows. */
 export function Scene({ sky, isAbroad = false, children }: Props): ReactElement {
-  const { width, isCramped } = useRoom();
+  const { width, isCramped } = useLayout();
   const zoom = width / WIDTH;
   // A new place's temperature need not wait for its picture.
   const drawnSky = useFrameLate(sky);

@@ -2,27 +2,27 @@ import Constants from 'expo-constants';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { spoken } from '@/components/ui/AccessibleGroup';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { openCredit } from '@/components/ui/CreditLink';
-import { frames } from '@/components/ui/frames';
 import { Icon } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
-import { spoken } from '@/components/ui/Phrase';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { CREDIT_LINKS, type Credited } from '@/lib/sources/credits';
 
 const SOURCES = Object.keys(CREDIT_LINKS) as Credited[];
 
 export const AboutSections = memo(function AboutSections(): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <>
       <Section caption={t('settings.about')}>
-        <View style={frames.listRow}>
+        <View style={commonStyles.listRow}>
           <Logo size={44} />
-          <View style={frames.fill}>
+          <View style={commonStyles.fill}>
             <Text bold>{t('app.name')}</Text>
             <Text size="small" color="muted">
               {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
@@ -42,16 +42,16 @@ export const AboutSections = memo(function AboutSections(): ReactElement {
 });
 
 function SourceRow({ source }: { source: Credited }): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const [name, role] = [t(`credits.${source}.name`), t(`credits.${source}.role`)];
   return (
     <Touchable
       role="link"
       label={spoken(name, role)}
       onPress={() => openCredit(source)}
-      style={frames.listRow}
+      style={commonStyles.listRow}
     >
-      <View style={frames.fill}>
+      <View style={commonStyles.fill}>
         <Text>{name}</Text>
         <Text size="small" color="muted">
           {role}
@@ -64,7 +64,7 @@ function SourceRow({ source }: { source: Credited }): ReactElement {
 
 function SmallPrint({ children }: { children: string }): ReactElement {
   return (
-    <View style={frames.listRow}>
+    <View style={commonStyles.listRow}>
       <Text size="small" color="muted">
         {children}
       </Text>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -24,9 +24,9 @@ export function LanguageSection({ caption }: { caption: string }): ReactElement 
             label={name}
             aria-checked={isChosen}
             onPress={() => changeSettings({ language })}
-            style={frames.listRow}
+            style={commonStyles.listRow}
           >
-            <Text bold={isChosen} style={frames.fill}>
+            <Text bold={isChosen} style={commonStyles.fill}>
               {name}
             </Text>
             <Icon

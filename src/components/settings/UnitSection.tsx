@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { Caption } from '@/components/ui/Section';
 import { Segmented } from '@/components/ui/Segmented';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { changeSettings } from '@/lib/stores/settings';
 import { UNITS } from '@/lib/weather/units';
 
 export function UnitSection(): ReactElement {
-  const { t, unit: chosen } = useWords();
+  const { t, unit: chosen } = useLocale();
   return (
     <View>
       <Caption>{t('settings.units')}</Caption>

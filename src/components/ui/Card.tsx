@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
 
-import { frames } from './frames';
+import { commonStyles } from './commonStyles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -18,9 +18,9 @@ interface Props {
 
 export function Card({ icon, title, aside, flush, children }: Props): ReactElement {
   return (
-    <View role="region" aria-label={title} style={frames.card}>
-      <View style={[frames.spread, styles.header]}>
-        <View style={[frames.row, styles.title]}>
+    <View role="region" aria-label={title} style={commonStyles.card}>
+      <View style={[commonStyles.spread, styles.header]}>
+        <View style={[commonStyles.row, styles.title]}>
           <Icon name={icon} color="accent" />
           <Text role="heading" bold>
             {title}
@@ -39,7 +39,7 @@ export function Card({ icon, title, aside, flush, children }: Props): ReactEleme
 
 /** A card with no title. */
 export function Panel({ children }: { children: ReactNode }): ReactElement {
-  return <View style={[frames.card, styles.body, styles.untitled]}>{children}</View>;
+  return <View style={[commonStyles.card, styles.body, styles.untitled]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { CREDIT_LINKS, type Credited } from '@/lib/sources/credits';
 
 import { Text } from './Text';
@@ -18,7 +18,7 @@ export function CreditLink({
   source: Credited;
   wording?: string;
 }): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const label = wording ?? t(`credits.${source}.name`);
   return (
     <Touchable role="link" label={label} onPress={() => openCredit(source)} style={styles.link}>

@@ -4,7 +4,7 @@ import { StyleSheet, View, type LayoutChangeEvent, type ViewProps } from 'react-
 
 import { colors, radius, space } from '@/constants/theme';
 
-import { frames } from './frames';
+import { commonStyles } from './commonStyles';
 import { Caption } from './Section';
 
 interface Group<T> {
@@ -65,12 +65,12 @@ export function GroupedList<T>({
 
   const renderCell = ({ item: cell }: { item: Cell<T> }): ReactElement =>
     'caption' in cell ? (
-      <View style={frames.stack}>
+      <View style={commonStyles.stack}>
         <Caption>{cell.caption}</Caption>
       </View>
     ) : (
       <View style={[styles.cell, cell.isFirst && styles.first, cell.isLast && styles.last]}>
-        {!cell.isFirst && <View style={frames.divider} />}
+        {!cell.isFirst && <View style={commonStyles.divider} />}
         {renderRow(cell.item)}
       </View>
     );

@@ -3,9 +3,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, radius, size, space } from '@/constants/theme';
 import { browserTextScale, fonts, typeScale } from '@/constants/typography';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 
-import { frames } from './frames';
+import { commonStyles } from './commonStyles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -19,7 +19,7 @@ interface Props {
 const MAX_SCALE = 1.7;
 
 export const SearchField = memo(function SearchField({ label, onChange }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const [isFocused, setFocused] = useState(false);
   const [value, setValue] = useState('');
 
@@ -29,7 +29,7 @@ export const SearchField = memo(function SearchField({ label, onChange }: Props)
   }
 
   return (
-    <View style={[frames.row, styles.field, isFocused && styles.focused]}>
+    <View style={[commonStyles.row, styles.field, isFocused && styles.focused]}>
       <Icon name="search" color="muted" />
       <TextInput
         role="searchbox"

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { space } from '@/constants/theme';
 
-import { frames } from './frames';
+import { commonStyles } from './commonStyles';
 import { Text } from './Text';
 
 export function Caption({ children }: { children: string }): ReactElement {
@@ -23,10 +23,10 @@ export function Section({
   return (
     <View>
       <Caption>{caption}</Caption>
-      <View role="group" aria-label={caption} style={frames.card} {...group}>
+      <View role="group" aria-label={caption} style={commonStyles.card} {...group}>
         {Children.toArray(children).map((row, position) => (
           <Fragment key={position}>
-            {position > 0 && <View style={frames.divider} />}
+            {position > 0 && <View style={commonStyles.divider} />}
             {row}
           </Fragment>
         ))}

@@ -5,7 +5,7 @@ import { colors, radius, space } from '@/constants/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useRoom } from './useRoom';
+import { useLayout } from './useLayout';
 
 interface Props<T> {
   label: string;
@@ -24,7 +24,7 @@ export function Segmented<T extends string>({
   chosen,
   onChoose,
 }: Props<T>): ReactElement {
-  const { isCramped } = useRoom();
+  const { isCramped } = useLayout();
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}

@@ -2,12 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { colors, radius, size, space } from '@/constants/theme';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 
-import { frames } from './frames';
+import { commonStyles } from './commonStyles';
 
-export function Bone({ width, height }: { width: DimensionValue; height: number }): ReactElement {
-  return <View style={[styles.bone, { width, height }]} />;
+export function SkeletonBlock({
+  width,
+  height,
+}: {
+  width: DimensionValue;
+  height: number;
+}): ReactElement {
+  return <View style={[styles.block, { width, height }]} />;
 }
 
 /** Empty cards, as tall as the ones that are loading. */
@@ -18,17 +24,17 @@ export function SkeletonCards({
   label?: string;
   heights: number[];
 }): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
     <View
       accessible
       role="progressbar"
       aria-label={label ?? t('common.loading')}
-      style={frames.stack}
+      style={commonStyles.stack}
     >
       {heights.map((height, position) => (
-        <View key={position} style={[frames.card, styles.card, { height }]}>
-          <Bone width="42%" height={14} />
+        <View key={position} style={[commonStyles.card, styles.card, { height }]}>
+          <SkeletonBlock width="42%" height={14} />
           {height > size.touch * 2 && <View style={styles.content} />}
         </View>
       ))}
@@ -37,7 +43,7 @@ export function SkeletonCards({
 }
 
 const styles = StyleSheet.create({
-  bone: { borderRadius: radius.tile, backgroundColor: colors.track },
+  block: { borderRadius: radius.tile, backgroundColor: colors.track },
   card: { justifyContent: 'center', gap: space.sm, padding: space.card },
   content: { flex: 1, borderRadius: radius.tile, backgroundColor: colors.raised },
 });

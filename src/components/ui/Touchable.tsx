@@ -31,7 +31,7 @@ export function Touchable({ label, role = 'button', style, ...rest }: Props): Re
 }
 
 /** A control full of figures. They are spoken as one picture, with the words that they leave out. */
-export function TouchableFigures({
+export function TouchableGroup({
   label,
   style,
   children,

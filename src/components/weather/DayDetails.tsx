@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { FadeIn } from '@/components/ui/motion';
 import { Text } from '@/components/ui/Text';
-import { useRoom } from '@/components/ui/useRoom';
+import { useLayout } from '@/components/ui/useLayout';
 import { space } from '@/constants/theme';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { MISSING } from '@/lib/i18n/formats';
 import type { Forecast, WeatherDay } from '@/lib/weather/types';
 import { hoursOn, localTime } from '@/lib/zone';
@@ -23,21 +23,21 @@ export function DayDetails({
   forecast: Forecast;
   day: WeatherDay;
 }): ReactElement {
-  const words = useWords();
-  const { isNarrow, isCramped } = useRoom();
+  const locale = useLocale();
+  const { isNarrow, isCramped } = useLayout();
   const sunTimes = (['sunrise', 'sunset'] as const).map((event) => {
     const time = day[event];
-    return `${words.t(`weather.${event}`)} ${time === null ? MISSING : localTime(time, zone)}`;
+    return `${locale.t(`weather.${event}`)} ${time === null ? MISSING : localTime(time, zone)}`;
   });
 
   return (
     <FadeIn testID="day-details">
       <View style={styles.summary}>
-        <View style={frames.spread}>
+        <View style={commonStyles.spread}>
           <Text size={isCramped ? 'small' : 'body'} bold>
-            {conditionName(words, day.code)}
+            {conditionName(locale, day.code)}
           </Text>
-          <Text size="small">{highAndLow(words, day).join(' · ')}</Text>
+          <Text size="small">{highAndLow(locale, day).join(' · ')}</Text>
         </View>
         <Text size="small" color="muted">
           {sunTimes.join(isNarrow ? '\n' : ' · ')}

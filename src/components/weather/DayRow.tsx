@@ -1,13 +1,13 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { frames } from '@/components/ui/frames';
-import { spoken } from '@/components/ui/Phrase';
+import { spoken } from '@/components/ui/AccessibleGroup';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Text } from '@/components/ui/Text';
-import { TouchableFigures } from '@/components/ui/Touchable';
-import { useRoom } from '@/components/ui/useRoom';
+import { TouchableGroup } from '@/components/ui/Touchable';
+import { useLayout } from '@/components/ui/useLayout';
 import { colors, space } from '@/constants/theme';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import type { Range } from '@/lib/numbers';
 import type { Forecast, WeatherDay } from '@/lib/weather/types';
 
@@ -34,8 +34,8 @@ const DayFigures = memo(function DayFigures({
   scale,
   mayRain,
 }: FiguresProps): ReactElement {
-  const { format } = useWords();
-  const { textScale } = useRoom();
+  const { format } = useLocale();
+  const { textScale } = useLayout();
   const figure = { minWidth: 36 * textScale };
 
   return (
@@ -68,33 +68,33 @@ const DayFigures = memo(function DayFigures({
 });
 
 export function DayRow({ forecast, day, isToday, scale }: Props): ReactElement {
-  const words = useWords();
-  const { t, format } = words;
+  const locale = useLocale();
+  const { t, format } = locale;
   const [isOpen, setOpen] = useState(false);
 
   const name = (length: 'short' | 'long'): string =>
     isToday ? t('common.today') : format.weekday(day.date, length);
-  const rain = chanceOfRain(words, day.rainChance);
+  const rain = chanceOfRain(locale, day.rainChance);
   const label = spoken(
     name('long'),
     format.day(day.date),
-    conditionName(words, day.code),
+    conditionName(locale, day.code),
     rain,
-    ...highAndLow(words, day),
+    ...highAndLow(locale, day),
   );
 
   return (
     <View style={isOpen && styles.open}>
-      <View style={frames.divider} />
-      <TouchableFigures
+      <View style={commonStyles.divider} />
+      <TouchableGroup
         label={label}
         testID="day"
         aria-expanded={isOpen}
         onPress={() => setOpen(!isOpen)}
-        style={[frames.spread, styles.row]}
+        style={[commonStyles.spread, styles.row]}
       >
         <DayFigures name={name('short')} day={day} scale={scale} mayRain={Boolean(rain)} />
-      </TouchableFigures>
+      </TouchableGroup>
       {isOpen && <DayDetails forecast={forecast} day={day} />}
     </View>
   );

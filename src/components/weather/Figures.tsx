@@ -2,25 +2,25 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { airLevelName, airSwatch, uvLevelName, uvSwatch } from '@/components/air/levelLook';
-import { spoken } from '@/components/ui/Phrase';
+import { airLevelName, airSwatch, uvLevelName, uvSwatch } from '@/components/air/levelStyles';
+import { spoken } from '@/components/ui/AccessibleGroup';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useRoom } from '@/components/ui/useRoom';
+import { useLayout } from '@/components/ui/useLayout';
 import { colors, radius, space, swatches, type Swatch } from '@/constants/theme';
 import { uvLevel } from '@/lib/air/uv';
 import { verdictOf } from '@/lib/air/verdict';
 import { useAir, useAirMoment } from '@/lib/hooks/useAir';
 import { useToday } from '@/lib/hooks/useClock';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { useRates } from '@/lib/hooks/useRates';
-import { useWords } from '@/lib/hooks/useWords';
 import { isSamePlace } from '@/lib/places/coordinates';
 import type { Place } from '@/lib/places/types';
 import { TASHKENT } from '@/lib/zone';
 
 /** The other tabs at a glance. */
 export function Figures({ place }: { place: Place }): ReactElement {
-  const { isCramped } = useRoom();
+  const { isCramped } = useLayout();
   return (
     <View style={[styles.figures, !isCramped && styles.sideBySide]}>
       <AirFigures place={place} />
@@ -30,7 +30,7 @@ export function Figures({ place }: { place: Place }): ReactElement {
 }
 
 function AirFigures({ place }: { place: Place }): ReactElement {
-  const { t, format } = useWords();
+  const { t, format } = useLocale();
   const air = useAir(place);
   // Neither a neighbour's air nor an old hour's may pass for this place's, now.
   const moment = useAirMoment(isSamePlace(air.place, place) ? air.data : undefined);
@@ -61,7 +61,7 @@ function AirFigures({ place }: { place: Place }): ReactElement {
 }
 
 function DollarFigure(): ReactElement {
-  const { t, format } = useWords();
+  const { t, format } = useLocale();
   const { data } = useRates();
   const today = useToday(TASHKENT);
   const dollar = data?.rows.find(({ code }) => code === 'USD');
@@ -94,7 +94,7 @@ function Figure({
   swatch: { fill, outline },
   hasLongWords,
 }: FigureProps): ReactElement {
-  const { isNarrow, isCramped, textScale } = useRoom();
+  const { isNarrow, isCramped, textScale } = useLayout();
   const edge = {
     borderTopColor: fill,
     boxShadow: outline === fill ? undefined : `0 -1px 0 ${outline}`,

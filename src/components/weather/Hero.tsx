@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Scene } from '@/components/scene/Scene';
-import { frames } from '@/components/ui/frames';
-import { Phrase } from '@/components/ui/Phrase';
+import { AccessibleGroup } from '@/components/ui/AccessibleGroup';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Text } from '@/components/ui/Text';
-import { useRoom } from '@/components/ui/useRoom';
+import { useLayout } from '@/components/ui/useLayout';
 import { space } from '@/constants/theme';
 import { fonts } from '@/constants/typography';
 import { useClock } from '@/lib/hooks/useClock';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { isAbroad } from '@/lib/places/abroad';
 import type { Place } from '@/lib/places/types';
 import { skyAt } from '@/lib/weather/sky';
@@ -26,20 +26,20 @@ interface Props {
 }
 
 export function Hero({ place, forecast, weather, day }: Props): ReactElement {
-  const words = useWords();
-  const { isCramped } = useRoom();
+  const locale = useLocale();
+  const { isCramped } = useLayout();
   const sky = useClock((now) => skyAt(forecast, now));
-  const temperature = words.format.temperature(weather.temp);
-  const condition = conditionName(words, weather.code);
-  const extremes = day ? highAndLow(words, day) : [];
+  const temperature = locale.format.temperature(weather.temp);
+  const condition = conditionName(locale, weather.code);
+  const extremes = day ? highAndLow(locale, day) : [];
 
   return (
     <Scene sky={sky} isAbroad={isAbroad(place, forecast.zone)}>
-      <Phrase says={[temperature, condition, ...extremes]} style={styles.hero}>
+      <AccessibleGroup label={[temperature, condition, ...extremes]} style={styles.hero}>
         <Text testID="temperature" size="temperature" color="white" style={styles.temperature}>
           {temperature}
         </Text>
-        <View style={[!isCramped && frames.row, styles.condition]}>
+        <View style={[!isCramped && commonStyles.row, styles.condition]}>
           <ConditionIcon code={weather.code} isDay={weather.isDay} />
           <Text size={isCramped ? 'body' : 'heading'} color="white" bold centered>
             {condition}
@@ -48,7 +48,7 @@ export function Hero({ place, forecast, weather, day }: Props): ReactElement {
         <Text color="white" centered>
           {extremes.join(isCramped ? '\n' : ' · ')}
         </Text>
-      </Phrase>
+      </AccessibleGroup>
     </Scene>
   );
 }

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AccessibleGroup } from '@/components/ui/AccessibleGroup';
 import { InlineIcon } from '@/components/ui/Icon';
-import { Phrase } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import type { WeatherHour } from '@/lib/weather/types';
 
 import { ConditionIcon } from './ConditionIcon';
@@ -33,13 +33,13 @@ export const HourCell = memo(function HourCell({
   width,
   lift,
 }: Props): ReactElement {
-  const words = useWords();
-  const { t, format } = words;
-  const rain = chanceOfRain(words, hour.rainChance);
+  const locale = useLocale();
+  const { t, format } = locale;
+  const rain = chanceOfRain(locale, hour.rainChance);
   const says = [
     title,
     format.temperature(hour.temp),
-    conditionName(words, hour.code),
+    conditionName(locale, hour.code),
     rain,
     `${t('weather.wind')} ${format.wind(hour.windKmh)}`,
     `${t('weather.humidity')} ${format.percent(hour.humidity)}`,
@@ -47,7 +47,7 @@ export const HourCell = memo(function HourCell({
   const onTheCurve = { paddingTop: CURVE_RISE - lift, paddingBottom: POINT_ROOM + lift };
 
   return (
-    <Phrase says={says} testID="hour" style={[styles.cell, { width }]}>
+    <AccessibleGroup label={says} testID="hour" style={[styles.cell, { width }]}>
       <Text size="small" color={isNow ? 'accent' : 'muted'} tabular style={styles.title}>
         {title}
       </Text>
@@ -66,7 +66,7 @@ export const HourCell = memo(function HourCell({
         <InlineIcon name="water-outline" />
         {` ${format.percent(hour.humidity)}`}
       </Text>
-    </Phrase>
+    </AccessibleGroup>
   );
 });
 

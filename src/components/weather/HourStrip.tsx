@@ -1,10 +1,10 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useRoom } from '@/components/ui/useRoom';
+import { useLayout } from '@/components/ui/useLayout';
 import { space } from '@/constants/theme';
 import { useAfterPaint } from '@/lib/hooks/useAfterPaint';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { rangeOf, shareOf, type Measure } from '@/lib/numbers';
 import type { WeatherHour } from '@/lib/weather/types';
 import { localTime, type Zone } from '@/lib/zone';
@@ -42,8 +42,8 @@ export function HourStrip({
   openAt = 0,
   children,
 }: Props): ReactElement {
-  const { t } = useWords();
-  const { width, textScale } = useRoom();
+  const { t } = useLocale();
+  const { width, textScale } = useLayout();
   const strip = useRef<ScrollView>(null);
   const isPainted = useAfterPaint();
 

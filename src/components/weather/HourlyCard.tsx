@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spoken } from '@/components/ui/AccessibleGroup';
 import { Card } from '@/components/ui/Card';
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Icon } from '@/components/ui/Icon';
-import { spoken } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
-import { TouchableFigures } from '@/components/ui/Touchable';
-import { useRoom } from '@/components/ui/useRoom';
+import { TouchableGroup } from '@/components/ui/Touchable';
+import { useLayout } from '@/components/ui/useLayout';
 import { colors, radius, space } from '@/constants/theme';
 import { dayAfter } from '@/lib/calendar';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { dayOn, hoursToMidnight, isLateEvening } from '@/lib/weather/outlook';
 import type { Forecast, Weather, WeatherDay, WeatherHour } from '@/lib/weather/types';
 import { localDate } from '@/lib/zone';
@@ -28,7 +28,7 @@ interface Props {
 }
 
 export function HourlyCard({ forecast, hour, weather }: Props): ReactElement {
-  const { t, unit } = useWords();
+  const { t, unit } = useLocale();
   const [isTomorrowOpen, setTomorrowOpen] = useState(false);
   const hours = [{ ...hour, ...weather }, ...hoursToMidnight(forecast, hour).slice(1)];
   const tomorrow =
@@ -66,21 +66,21 @@ interface TileProps {
 }
 
 function TomorrowTile({ day, isOpen, onPress }: TileProps): ReactElement {
-  const words = useWords();
-  const { t, format } = words;
-  const { isNarrow } = useRoom();
+  const locale = useLocale();
+  const { t, format } = locale;
+  const { isNarrow } = useLayout();
   const label = spoken(
     t('common.tomorrow'),
-    conditionName(words, day.code),
-    ...highAndLow(words, day),
+    conditionName(locale, day.code),
+    ...highAndLow(locale, day),
   );
 
   return (
-    <TouchableFigures
+    <TouchableGroup
       label={label}
       aria-expanded={isOpen}
       onPress={onPress}
-      style={[!isNarrow && frames.row, styles.tile]}
+      style={[!isNarrow && commonStyles.row, styles.tile]}
     >
       <ConditionIcon code={day.code} size={38} />
       <View>
@@ -92,7 +92,7 @@ function TomorrowTile({ day, isOpen, onPress }: TileProps): ReactElement {
         </Text>
       </View>
       <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} color="muted" />
-    </TouchableFigures>
+    </TouchableGroup>
   );
 }
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Text } from '@/components/ui/Text';
 import { useLastYear } from '@/lib/hooks/useLastYear';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import type { Place } from '@/lib/places/types';
 import type { WeatherDay } from '@/lib/weather/types';
 import { shownDifference } from '@/lib/weather/units';
@@ -22,14 +22,14 @@ export function LastYearCard({
   place: Place;
   today: WeatherDay;
 }): ReactElement | null {
-  const { t, format, unit } = useWords();
+  const { t, format, unit } = useLocale();
   const past = useLastYear(place, today.date);
   if (!past) return null;
   const difference = today.max === null ? null : shownDifference(today.max, past.max, unit);
 
   return (
     <Card icon="calendar-outline" title={t('weather.lastYear')} aside={format.date(past.date)}>
-      <View style={frames.spread}>
+      <View style={commonStyles.spread}>
         <Text>
           {t('weather.high')} <Text bold>{format.temperature(past.max)}</Text>
           {' · '}

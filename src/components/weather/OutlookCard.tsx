@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import type { IsoDate } from '@/lib/calendar';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { rangeOf } from '@/lib/numbers';
 import { daysFrom } from '@/lib/weather/outlook';
 import type { Forecast } from '@/lib/weather/types';
@@ -16,7 +16,7 @@ export function OutlookCard({
   forecast: Forecast;
   today: IsoDate;
 }): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   const days = daysFrom(forecast, today);
   const scale = rangeOf(days.flatMap(({ min, max }) => [min, max]));
 

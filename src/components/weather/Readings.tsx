@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AccessibleGroup } from '@/components/ui/AccessibleGroup';
 import { Grid } from '@/components/ui/Grid';
 import { InlineIcon } from '@/components/ui/Icon';
-import { Phrase } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
-import { useRoom } from '@/components/ui/useRoom';
+import { useLayout } from '@/components/ui/useLayout';
 import { colors, radius, space } from '@/constants/theme';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import type { Weather } from '@/lib/weather/types';
 
 export function Readings({ weather }: { weather: Weather }): ReactElement {
-  const { t, format } = useWords();
-  const { isNarrow, isCramped } = useRoom();
+  const { t, format } = useLocale();
+  const { isNarrow, isCramped } = useLayout();
   const readings = [
     ['wind', t('weather.wind'), format.wind(weather.windKmh)],
     ['water-outline', t('weather.humidity'), format.percent(weather.humidity)],
@@ -22,14 +22,14 @@ export function Readings({ weather }: { weather: Weather }): ReactElement {
   return (
     <Grid columns={isCramped ? 1 : 3}>
       {readings.map(([icon, name, value]) => (
-        <Phrase key={icon} says={[`${name} ${value}`]} style={styles.chip}>
+        <AccessibleGroup key={icon} label={[`${name} ${value}`]} style={styles.chip}>
           <Text size="caption">
             {!isNarrow && <InlineIcon name={icon} />} {name}
           </Text>
           <Text bold centered>
             {value}
           </Text>
-        </Phrase>
+        </AccessibleGroup>
       ))}
     </Grid>
   );

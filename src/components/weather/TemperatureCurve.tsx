@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { useRoom } from '@/components/ui/useRoom';
+import { useLayout } from '@/components/ui/useLayout';
 import { colors } from '@/constants/theme';
 import { typeScale } from '@/constants/typography';
 import type { Measure } from '@/lib/numbers';
@@ -17,7 +17,7 @@ export function TemperatureCurve({
   lifts: Measure[];
   cellWidth: number;
 }): ReactElement {
-  const { textScale } = useRoom();
+  const { textScale } = useLayout();
   const points = lifts.map((lift, cell) =>
     lift === null ? '' : `${(cell + 0.5) * cellWidth} ${CURVE_RISE - lift + POINT_ROOM / 3}`,
   );

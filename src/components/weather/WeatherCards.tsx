@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { OutOfDate } from '@/components/layout/dataStates';
 import { LaterCards } from '@/components/layout/LaterCards';
-import { LastLocationNote } from '@/components/places/locationNotes';
+import { LastLocationNotice } from '@/components/places/locationNotices';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { CreditLink } from '@/components/ui/CreditLink';
-import { frames } from '@/components/ui/frames';
 import { useClock } from '@/lib/hooks/useClock';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { placeKey } from '@/lib/places/coordinates';
 import type { Place } from '@/lib/places/types';
 import { dayOn, hourAt, lastStoredHour, weatherAt } from '@/lib/weather/outlook';
@@ -30,7 +30,7 @@ export const WeatherCards = memo(function WeatherCards({
   place,
   forecast,
 }: Props): ReactElement | null {
-  const { t } = useWords();
+  const { t } = useLocale();
   const currentHour = useClock((now) => hourAt(forecast, now));
   const currentWeather = useClock((now) => weatherAt(forecast, now));
 
@@ -43,10 +43,10 @@ export const WeatherCards = memo(function WeatherCards({
   return (
     <>
       <Hero place={place} forecast={forecast} weather={weather} day={day} />
-      <View style={frames.stack}>
+      <View style={commonStyles.stack}>
         {!currentHour && <OutOfDate lastHour={hour.time} zone={forecast.zone} />}
         <Readings weather={weather} />
-        <LastLocationNote />
+        <LastLocationNotice />
         <LaterCards subject={placeKey(place)}>
           {currentHour && <HourlyCard forecast={forecast} hour={hour} weather={weather} />}
           <Figures place={place} />

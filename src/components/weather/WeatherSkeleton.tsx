@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Scene } from '@/components/scene/Scene';
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Grid } from '@/components/ui/Grid';
-import { Bone, SkeletonCards } from '@/components/ui/Skeleton';
+import { SkeletonBlock, SkeletonCards } from '@/components/ui/Skeleton';
 import { space } from '@/constants/theme';
 import { isAbroad } from '@/lib/places/abroad';
 import type { Place } from '@/lib/places/types';
@@ -18,15 +18,15 @@ export function WeatherSkeleton({ place }: { place: Place }): ReactElement {
     <>
       <Scene sky={NEUTRAL_SKY} isAbroad={isAbroad(place)}>
         <View style={styles.hero}>
-          <Bone width={132} height={80} />
-          <Bone width={104} height={22} />
-          <Bone width={148} height={14} />
+          <SkeletonBlock width={132} height={80} />
+          <SkeletonBlock width={104} height={22} />
+          <SkeletonBlock width={148} height={14} />
         </View>
       </Scene>
-      <View style={frames.stack}>
+      <View style={commonStyles.stack}>
         <Grid columns={3}>
           {[0, 1, 2].map((chip) => (
-            <Bone key={chip} width="100%" height={54} />
+            <SkeletonBlock key={chip} width="100%" height={54} />
           ))}
         </Grid>
       </View>

@@ -5,16 +5,16 @@ import { queryKeyOf } from '../queries/keys';
 import { seriesSchedule } from '../queries/schedule';
 
 import { useClock } from './useClock';
-import { usePlaceFeed, type PlaceFeed } from './useFeed';
+import { usePlaceQuery, type PlaceQuery } from './useSavedQuery';
 import { useSources } from './useSources';
 
 export interface ShownAirMoment extends AirMoment {
   isOutOfDate: boolean;
 }
 
-export function useAir(place: Place): PlaceFeed<AirSeries> {
+export function useAir(place: Place): PlaceQuery<AirSeries> {
   const sources = useSources();
-  return usePlaceFeed<AirSeries>(place, (at) => ({
+  return usePlaceQuery<AirSeries>(place, (at) => ({
     ...seriesSchedule<AirSeries>(),
     queryKey: queryKeyOf('air', at),
     queryFn: ({ signal }) => sources.air(at, signal),

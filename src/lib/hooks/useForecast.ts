@@ -6,7 +6,7 @@ import { seriesSchedule } from '../queries/schedule';
 import type { Sources } from '../sources/types';
 import type { Forecast } from '../weather/types';
 
-import { usePlaceFeed, type PlaceFeed } from './useFeed';
+import { usePlaceQuery, type PlaceQuery } from './useSavedQuery';
 import { useSources } from './useSources';
 
 function forecastQuery(sources: Sources, place: Place): UseQueryOptions<Forecast> {
@@ -17,9 +17,9 @@ function forecastQuery(sources: Sources, place: Place): UseQueryOptions<Forecast
   };
 }
 
-export function useForecast(place: Place): PlaceFeed<Forecast> {
+export function useForecast(place: Place): PlaceQuery<Forecast> {
   const sources = useSources();
-  return usePlaceFeed(place, (at) => forecastQuery(sources, at));
+  return usePlaceQuery(place, (at) => forecastQuery(sources, at));
 }
 
 /** Never fetches. */

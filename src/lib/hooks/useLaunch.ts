@@ -6,7 +6,7 @@ import { neighboursOf } from '../places/fixes';
 import { watchDevice } from '../queries/client';
 import { PLACE_DATA_KINDS, queryKeyOf } from '../queries/keys';
 import { keepPruning } from '../queries/pruning';
-import { createQueryRows, type QueryRows } from '../storage/queryRows';
+import { createQueryPersister, type QueryPersister } from '../storage/queryPersister';
 import { loadPlaces, usePlaces } from '../stores/places';
 import { loadSettings, useSettings } from '../stores/settings';
 
@@ -21,7 +21,7 @@ export interface Launch {
   retry(): void;
 }
 
-async function loadFirstScreen(rows: QueryRows): Promise<true> {
+async function loadFirstScreen(rows: QueryPersister): Promise<true> {
   await Promise.all([loadSettings(), loadPlaces()]);
   const { favourites, fixes } = usePlaces.getState();
   const place = activePlaceOf(useSettings.getState().activePlaceId, favourites, fixes[0]);
@@ -30,7 +30,7 @@ async function loadFirstScreen(rows: QueryRows): Promise<true> {
   return true;
 }
 
-async function loadTheRest(rows: QueryRows): Promise<true> {
+async function loadTheRest(rows: QueryPersister): Promise<true> {
   // The frame on its way holds the hourly forecast.
   await new Promise<void>(afterPaint);
   await rows.restore();
@@ -41,7 +41,7 @@ async function loadTheRest(rows: QueryRows): Promise<true> {
 export function useLaunch(): Launch {
   const sources = useSources();
   const queryClient = useQueryClient();
-  const [rows] = useState(() => createQueryRows(queryClient));
+  const [rows] = useState(() => createQueryPersister(queryClient));
 
   const { status, refetch } = useQuery({
     queryKey: ['launch', 'firstScreen'],

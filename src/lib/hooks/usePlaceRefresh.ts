@@ -2,10 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { FIX_KEY, RATES_KEY } from '../queries/keys';
 
-import type { Feed } from './useFeed';
+import type { SavedQuery } from './useSavedQuery';
 
-/** A pull on Weather or Air: it renews all on screen, but waits only for the screen's own feed. */
-export function usePlaceRefresh({ refresh }: Feed<unknown>): () => Promise<unknown> {
+/** A pull on Weather or Air: it renews all on screen, but waits only for the screen's own query. */
+export function usePlaceRefresh({ refresh }: SavedQuery<unknown>): () => Promise<unknown> {
   const queryClient = useQueryClient();
 
   return () => {

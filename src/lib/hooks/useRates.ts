@@ -3,12 +3,12 @@ import { RATES_KEY } from '../queries/keys';
 import { refreshWhenDue } from '../queries/schedule';
 import type { RateSet } from '../rates/types';
 
-import { useFeed, type Feed } from './useFeed';
+import { useSavedQuery, type SavedQuery } from './useSavedQuery';
 import { useSources } from './useSources';
 
-export function useRates(): Feed<RateSet> {
+export function useRates(): SavedQuery<RateSet> {
   const sources = useSources();
-  return useFeed<RateSet>({
+  return useSavedQuery<RateSet>({
     ...refreshWhenDue<RateSet>(ratesDueAt, REFRESH_GAP),
     queryKey: RATES_KEY,
     queryFn: () => sources.rates(),

@@ -50,7 +50,7 @@ export const en = {
     outOfDate: 'Saved data is out of date',
     lastSavedHour: 'This is the last saved hour: {{time}}.',
   },
-  trouble: {
+  errors: {
     crashTitle: 'Something went wrong',
     crashText: 'This screen could not be shown. Your places and settings are unchanged.',
     goHome: 'Go to Weather',

@@ -66,7 +66,7 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
     outOfDate: 'Сохранённые данные устарели',
     lastSavedHour: 'Показаны данные на {{time}}.',
   },
-  trouble: {
+  errors: {
     crashTitle: 'Что-то пошло не так',
     crashText: 'Не удалось показать этот экран. Ваши места и настройки не изменились.',
     goHome: 'Перейти к погоде',

@@ -54,7 +54,7 @@ export const uz: Translation = {
     outOfDate: 'Saqlangan maʼlumotlar eskirgan',
     lastSavedHour: 'Oxirgi maʼlumot: {{time}}.',
   },
-  trouble: {
+  errors: {
     crashTitle: 'Xatolik yuz berdi',
     crashText: 'Bu sahifani ochib boʻlmadi. Joylar va sozlamalaringiz oʻzgarmadi.',
     goHome: 'Ob-havoga oʻtish',

@@ -5,7 +5,7 @@ import { sampleForecast } from '../../../dev/samples/weather';
 import { storage } from '../../../test/support/storage';
 import { AFTERNOON, someTowns, usedPhone } from '../../../test/support/storedRows';
 import { placeKey } from '../places/coordinates';
-import { createQueryRows } from '../storage/queryRows';
+import { createQueryPersister } from '../storage/queryPersister';
 import { loadPlaces, rememberFix } from '../stores/places';
 
 import { queryKeyOf } from './keys';
@@ -17,7 +17,7 @@ test('after 200 fixes and 50 searches, only the favourites and the last fix have
   const [forecast, air] = [sampleForecast, sampleAir].map((sample) => sample(fixAt(0), AFTERNOON));
   storage.reset(usedPhone(favourites));
   const queryClient = new QueryClient();
-  const rows = createQueryRows(queryClient);
+  const rows = createQueryPersister(queryClient);
   await Promise.all([loadPlaces(), rows.restore()]);
   rows.keepSaving();
   keepPruning(queryClient);

@@ -4,16 +4,16 @@ import * as fc from 'fast-check';
 import { HANG, provide } from '../../../test/support/provider';
 import { storage } from '../../../test/support/storage';
 import { AFTERNOON, town } from '../../../test/support/storedRows';
-import { createQueryRows } from '../storage/queryRows';
+import { createQueryPersister } from '../storage/queryPersister';
 
-import { fetchAir, fetchForecast, fetchPastDay, fetchRates, searchPlaces } from './requests';
+import { fetchAir, fetchForecast, fetchLastYear, fetchRates, searchPlaces } from './requests';
 
 const SAMARKAND = town('Samarkand');
 
 const ADAPTERS = {
   forecast: () => fetchForecast(SAMARKAND),
   air: () => fetchAir(SAMARKAND),
-  lastYear: () => fetchPastDay(SAMARKAND, '2025-10-14'),
+  lastYear: () => fetchLastYear(SAMARKAND, '2025-10-14'),
   rates: fetchRates,
   search: () => searchPlaces('Lisbon', 'en'),
 };
@@ -69,7 +69,7 @@ describe.each(Object.entries(ADAPTERS))('the %s adapter', (kind, queryFn) => {
   beforeEach(async () => {
     jest.useFakeTimers({ now: AFTERNOON });
     queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-    createQueryRows(queryClient).keepSaving();
+    createQueryPersister(queryClient).keepSaving();
     provide();
     truth = await fetchWithin10Seconds();
     savedRows = { ...storage.rows };

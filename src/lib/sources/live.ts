@@ -7,7 +7,7 @@ const requests = (): Promise<typeof import('./requests')> => import('./requests'
 
 export const liveSources: Sources = {
   forecast: async (...asked) => (await requests()).fetchForecast(...asked),
-  pastDay: async (...asked) => (await requests()).fetchPastDay(...asked),
+  lastYear: async (...asked) => (await requests()).fetchLastYear(...asked),
   air: async (...asked) => (await requests()).fetchAir(...asked),
   searchPlaces: async (...asked) => (await requests()).searchPlaces(...asked),
   rates: async () => (await requests()).fetchRates(),

@@ -3,7 +3,7 @@ import { AFTERNOON, town } from '../../../test/support/storedRows';
 import { daysFrom, hourAt, lastStoredHour } from '../weather/outlook';
 import { localTime } from '../zone';
 
-import { fetchAir, fetchForecast, fetchPastDay, fetchRates, searchPlaces } from './requests';
+import { fetchAir, fetchForecast, fetchLastYear, fetchRates, searchPlaces } from './requests';
 
 const SAMARKAND = town('Samarkand');
 
@@ -90,7 +90,7 @@ test.each([
   ['another day', ({ daily }) => (daily.time[0] += 86_400)],
 ])('last year fails on %s', async (_, change) => {
   provideWith(change);
-  await expect(fetchPastDay(SAMARKAND, '2025-10-14')).rejects.toThrow('nothing for 2025-10-14');
+  await expect(fetchLastYear(SAMARKAND, '2025-10-14')).rejects.toThrow('nothing for 2025-10-14');
 });
 
 test('negative or absent air values are missing, and the others stay', async () => {

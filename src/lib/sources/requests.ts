@@ -1,5 +1,5 @@
 export { fetchAir } from './air';
 export { fetchForecast } from './forecast';
-export { fetchPastDay } from './pastDay';
+export { fetchLastYear } from './lastYear';
 export { searchPlaces } from './placeSearch';
 export { fetchRates } from './rates';

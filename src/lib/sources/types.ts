@@ -3,12 +3,12 @@ import type { IsoDate } from '../calendar';
 import type { Language } from '../language';
 import type { Coordinates, Fix, Place } from '../places/types';
 import type { RateSet } from '../rates/types';
-import type { Forecast, PastDay } from '../weather/types';
+import type { Forecast, LastYear } from '../weather/types';
 
 /** All that Sabo learns from outside. A request gives checked data, or rejects. */
 export interface Sources {
   forecast(position: Coordinates, signal?: AbortSignal): Promise<Forecast>;
-  pastDay(position: Coordinates, date: IsoDate, signal?: AbortSignal): Promise<PastDay>;
+  lastYear(position: Coordinates, date: IsoDate, signal?: AbortSignal): Promise<LastYear>;
   air(position: Coordinates, signal?: AbortSignal): Promise<AirSeries>;
   searchPlaces(query: string, language: Language, signal?: AbortSignal): Promise<Place[]>;
   rates(): Promise<RateSet>;

@@ -4,7 +4,7 @@ import { INDEXED_POLLUTANTS, POLLUTANTS, type AirSeries } from '../air/types';
 import { DAY } from '../calendar';
 import type { RateSet } from '../rates/types';
 import { CalendarDate, CurrencyCode, Instant } from '../schemas';
-import type { Forecast, PastDay } from '../weather/types';
+import type { Forecast, LastYear } from '../weather/types';
 
 import type { Format } from './rows';
 
@@ -39,7 +39,7 @@ const forecast: Format<Forecast> = {
   }),
 };
 
-const lastYear: Format<PastDay> = {
+const lastYear: Format<LastYear> = {
   version: 1,
   schema: v.object({ fetchedAt: Instant, date: CalendarDate, max: v.number(), min: v.number() }),
 };

@@ -5,14 +5,14 @@ import { storage } from '../../../test/support/storage';
 import { loadPlaces, usePlaces } from '../stores/places';
 import { loadSettings, useSettings } from '../stores/settings';
 
-import { createQueryRows } from './queryRows';
+import { createQueryPersister } from './queryPersister';
 
 // A stored sample never changes: it is what users have on their phones.
 test('all that format version 1 stored opens whole', async () => {
   const rows = Object.entries(version1);
   storage.reset(Object.fromEntries(rows.map(([name, row]) => [name, JSON.stringify(row)])));
   const queryClient = new QueryClient();
-  await Promise.all([loadSettings(), loadPlaces(), createQueryRows(queryClient).restore()]);
+  await Promise.all([loadSettings(), loadPlaces(), createQueryPersister(queryClient).restore()]);
 
   const opened = [
     ['sabo/settings', useSettings.getState()],

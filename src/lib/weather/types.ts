@@ -39,7 +39,7 @@ export interface Forecast {
   days: WeatherDay[];
 }
 
-export interface PastDay extends DayExtremes {
+export interface LastYear extends DayExtremes {
   fetchedAt: number;
   max: number;
   min: number;

@@ -1,17 +1,23 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { frames } from '@/components/ui/frames';
+import { commonStyles } from '@/components/ui/commonStyles';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useRoom } from '@/components/ui/useRoom';
+import { useLayout } from '@/components/ui/useLayout';
 import { space } from '@/constants/theme';
 
 /** A sentence at the foot of a card. */
-export function Remark({ icon, children }: { icon: IconName; children: ReactNode }): ReactElement {
-  const { isCramped } = useRoom();
+export function AdviceRow({
+  icon,
+  children,
+}: {
+  icon: IconName;
+  children: ReactNode;
+}): ReactElement {
+  const { isCramped } = useLayout();
   return (
-    <View style={[frames.ruled, !isCramped && frames.row, styles.remark]}>
+    <View style={[commonStyles.ruled, !isCramped && commonStyles.row, styles.remark]}>
       <Icon name={icon} size={20} color="accent" />
       <Text>{children}</Text>
     </View>

@@ -8,6 +8,6 @@ export function spoken(...parts: Part[]): string {
 }
 
 /** A group of figures that a screen reader says as one phrase. */
-export function Phrase({ says, ...rest }: ViewProps & { says: Part[] }): ReactElement {
-  return <View accessible role="group" aria-label={spoken(...says)} {...rest} />;
+export function AccessibleGroup({ label, ...rest }: ViewProps & { label: Part[] }): ReactElement {
+  return <View accessible role="group" aria-label={spoken(...label)} {...rest} />;
 }

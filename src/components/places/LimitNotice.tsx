@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Note } from '@/components/ui/Note';
-import { useWords } from '@/lib/hooks/useWords';
+import { Notice } from '@/components/ui/Notice';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { MAX_FAVOURITES } from '@/lib/places/favourites';
 import { usePlaces } from '@/lib/stores/places';
 
 /** Explains a refused place, for as long as the reason holds. */
-export function LimitNote(): ReactElement | null {
-  const { t } = useWords();
+export function LimitNotice(): ReactElement | null {
+  const { t } = useLocale();
   const isFull = usePlaces(({ favourites }) => favourites.length >= MAX_FAVOURITES);
-  return isFull ? <Note text={t('places.limit', { count: MAX_FAVOURITES })} /> : null;
+  return isFull ? <Notice text={t('places.limit', { count: MAX_FAVOURITES })} /> : null;
 }

@@ -51,7 +51,7 @@ function Sun({ x, y, color }: NonNullable<SkyPalette['sun']>): ReactElement {
 }
 
 /** All that is in the sky: sun, moon and stars, clouds, rain or snow. */
-export function Heavens({
+export function SkyObjects({
   palette: { sun, moon, clouds, fall },
 }: {
   palette: SkyPalette;

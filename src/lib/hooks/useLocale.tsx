@@ -8,32 +8,32 @@ import type { Language } from '../language';
 import { useSettings } from '../stores/settings';
 import type { Unit } from '../weather/units';
 
-export interface Words {
+export interface Locale {
   t: TFunction;
   format: Formats;
   language: Language;
   unit: Unit;
 }
 
-const WordsContext = createContext<Words | null>(null);
+const LocaleContext = createContext<Locale | null>(null);
 
 /** The copy for a part that may lag, such as a hidden tab, which React then need not visit. */
-export const LaggingWordsContext = createContext<Words | null>(null);
+export const LaggingLocaleContext = createContext<Locale | null>(null);
 
-export function WordsProvider({ children }: { children: ReactNode }): ReactElement {
+export function LocaleProvider({ children }: { children: ReactNode }): ReactElement {
   const language = useSettings((settings) => settings.language);
   const unit = useSettings((settings) => settings.unit);
   const { t } = useTranslation('translation', { i18n, lng: language });
-  const words = useMemo(
+  const locale = useMemo(
     () => ({ t, format: createFormats(language, unit), language, unit }),
     [t, language, unit],
   );
-  return <WordsContext value={words}>{children}</WordsContext>;
+  return <LocaleContext value={locale}>{children}</LocaleContext>;
 }
 
 /** Translations and formats in the chosen language and unit. */
-export function useWords(): Words {
-  const words = use(LaggingWordsContext) ?? use(WordsContext);
-  if (!words) throw new Error('useWords needs a WordsProvider above it');
-  return words;
+export function useLocale(): Locale {
+  const locale = use(LaggingLocaleContext) ?? use(LocaleContext);
+  if (!locale) throw new Error('useLocale needs a LocaleProvider above it');
+  return locale;
 }

@@ -3,7 +3,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { colors, radius, size, space } from '@/constants/theme';
 
 /** The layouts and surfaces that recur across the screens. */
-export const frames = StyleSheet.create({
+export const commonStyles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   /** Cards, one under another. */

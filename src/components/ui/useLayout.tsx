@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { size } from '@/constants/theme';
 import { browserTextScale, typeScale } from '@/constants/typography';
 
-export interface Room {
+export interface Layout {
   /** The width of the app's column. */
   width: number;
   /** How much the user has enlarged text. A width that holds text must grow by it. */
@@ -15,7 +15,7 @@ export interface Room {
   isCramped: boolean;
 }
 
-function roomOf(windowWidth: number, fontScale: number): Room {
+function layoutOf(windowWidth: number, fontScale: number): Layout {
   const width = Math.min(windowWidth, size.column);
   const textScale = Math.max(1, Math.min(fontScale * browserTextScale, typeScale.body.maxScale));
   return {
@@ -26,14 +26,14 @@ function roomOf(windowWidth: number, fontScale: number): Room {
   };
 }
 
-const RoomContext = createContext(roomOf(size.column, 1));
+const LayoutContext = createContext(layoutOf(size.column, 1));
 
-export function RoomProvider({ children }: { children: ReactNode }): ReactElement {
+export function LayoutProvider({ children }: { children: ReactNode }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const room = useMemo(() => roomOf(width, fontScale), [width, fontScale]);
-  return <RoomContext value={room}>{children}</RoomContext>;
+  const room = useMemo(() => layoutOf(width, fontScale), [width, fontScale]);
+  return <LayoutContext value={room}>{children}</LayoutContext>;
 }
 
-export function useRoom(): Room {
-  return use(RoomContext);
+export function useLayout(): Layout {
+  return use(LayoutContext);
 }

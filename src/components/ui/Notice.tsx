@@ -3,10 +3,10 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { colors, space, type ColorName } from '@/constants/theme';
 
-import { frames } from './frames';
+import { commonStyles } from './commonStyles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { useRoom } from './useRoom';
+import { useLayout } from './useLayout';
 
 interface Props {
   text: string;
@@ -19,24 +19,24 @@ interface Props {
 }
 
 /** A remark beside the content: a refusal, a warning or a confirmation. */
-export function Note({
+export function Notice({
   text,
   title,
   icon = 'alert-circle-outline',
   color = 'offline',
   children,
 }: Props): ReactElement {
-  const { isCramped } = useRoom();
+  const { isCramped } = useLayout();
   // Phones do not announce an alert by its role, as browsers do.
   useEffect(() => {
     if (!title) AccessibilityInfo.announceForAccessibility(text);
   }, [title, text]);
 
   return (
-    <View style={[frames.card, styles.note]}>
-      <View role="alert" style={frames.row}>
+    <View style={[commonStyles.card, styles.note]}>
+      <View role="alert" style={commonStyles.row}>
         {!isCramped && <Icon name={icon} size={22} color={color} />}
-        <View style={frames.fill}>
+        <View style={commonStyles.fill}>
           {title ? (
             <Text bold color={color}>
               {title}

@@ -2,29 +2,29 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { frames } from '@/components/ui/frames';
-import { Message } from '@/components/ui/Message';
+import { commonStyles } from '@/components/ui/commonStyles';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { colors, size } from '@/constants/theme';
-import { useWords } from '@/lib/hooks/useWords';
+import { useLocale } from '@/lib/hooks/useLocale';
 
-export function TroubleScreen({
+export function ErrorScreen({
   onRetry,
   children,
 }: {
   onRetry: () => void;
   children?: ReactNode;
 }): ReactElement {
-  const { t } = useWords();
+  const { t } = useLocale();
   return (
-    <ScrollView style={styles.screen} contentContainerStyle={[frames.column, styles.content]}>
-      <Message
+    <ScrollView style={styles.screen} contentContainerStyle={[commonStyles.column, styles.content]}>
+      <EmptyState
         icon="alert-circle-outline"
-        title={t('trouble.crashTitle')}
-        text={t('trouble.crashText')}
+        title={t('errors.crashTitle')}
+        text={t('errors.crashText')}
       >
         <Button primary icon="refresh-outline" label={t('common.tryAgain')} onPress={onRetry} />
         {children}
-      </Message>
+      </EmptyState>
     </ScrollView>
   );
 }

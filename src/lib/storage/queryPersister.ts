@@ -21,7 +21,7 @@ type SavedQuery = DehydratedState['queries'][number];
 /** Row name → the data that the row holds. A row that was never read is never removed. */
 type KnownRows = Map<string, unknown>;
 
-export interface QueryRows {
+export interface QueryPersister {
   /** Reads the rows of these queries, or with no keys every row not read yet. */
   restore(queryKeys?: QueryKey[]): Promise<void>;
   /** Mirrors the queries to their rows until the returned function is called. */
@@ -88,7 +88,7 @@ function write(known: KnownRows, queries: SavedQuery[]): void {
 }
 
 /** One row per query: a damaged row costs only itself, and none nears Android's size limit. */
-export function createQueryRows(queryClient: QueryClient): QueryRows {
+export function createQueryPersister(queryClient: QueryClient): QueryPersister {
   const known: KnownRows = new Map();
 
   const persisterOf = (queryKeys?: QueryKey[]): Persister => ({

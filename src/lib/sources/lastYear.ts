@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { DAY, type IsoDate } from '../calendar';
 import { isPresent } from '../numbers';
 import type { Coordinates } from '../places/types';
-import type { PastDay } from '../weather/types';
+import type { LastYear } from '../weather/types';
 
 import { getJson } from './http';
 import { Celsius, columns, dateOf, placeParams, timeAxis, ZoneFields } from './openMeteo';
@@ -21,11 +21,11 @@ const Answer = v.object({
   ),
 });
 
-export async function fetchPastDay(
+export async function fetchLastYear(
   position: Coordinates,
   date: IsoDate,
   signal?: AbortSignal,
-): Promise<PastDay> {
+): Promise<LastYear> {
   const params = {
     ...placeParams(position),
     start_date: date,

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { Linking } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Note } from '@/components/ui/Note';
+import { Notice } from '@/components/ui/Notice';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { useLocationRequest, useSilentFix } from '@/lib/hooks/useLocation';
-import { useWords } from '@/lib/hooks/useWords';
 import type { LocationProblem } from '@/lib/places/types';
 
 import { LocateButton, PickPlaceButton } from './placeButtons';
@@ -15,10 +15,10 @@ interface NoteProps {
   children?: ReactNode;
 }
 
-export function LocationProblemNote({ problem, title, children }: NoteProps): ReactElement {
-  const { t } = useWords();
+export function LocationProblemNotice({ problem, title, children }: NoteProps): ReactElement {
+  const { t } = useLocale();
   return (
-    <Note title={title} text={t(`location.problem.${problem}`)}>
+    <Notice title={title} text={t(`location.problem.${problem}`)}>
       {problem === 'blocked' && (
         <Button
           icon="settings-outline"
@@ -27,24 +27,24 @@ export function LocationProblemNote({ problem, title, children }: NoteProps): Re
         />
       )}
       {children}
-    </Note>
+    </Notice>
   );
 }
 
 /** Says so when the place on screen is an earlier fix that could not be renewed. */
-export function LastLocationNote(): ReactElement | null {
+export function LastLocationNotice(): ReactElement | null {
   const problem = useSilentFix();
-  return problem ? <RenewalNote problem={problem} /> : null;
+  return problem ? <RenewalNotice problem={problem} /> : null;
 }
 
-function RenewalNote({ problem }: { problem: LocationProblem }): ReactElement {
-  const { t } = useWords();
+function RenewalNotice({ problem }: { problem: LocationProblem }): ReactElement {
+  const { t } = useLocale();
   // A refusal says more than the silent check that follows the system's dialog.
   const { request, isLocating, problem: refusal } = useLocationRequest();
   return (
-    <LocationProblemNote problem={refusal ?? problem} title={t('location.showingLast')}>
+    <LocationProblemNotice problem={refusal ?? problem} title={t('location.showingLast')}>
       <LocateButton isLocating={isLocating} onPress={() => request()} />
       <PickPlaceButton />
-    </LocationProblemNote>
+    </LocationProblemNotice>
   );
 }

@@ -5,7 +5,7 @@ import { space } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { useRoom } from './useRoom';
+import { useLayout } from './useLayout';
 
 interface Props {
   icon: IconName;
@@ -16,8 +16,8 @@ interface Props {
 }
 
 /** Stands in the place of content that is not there. */
-export function Message({ icon, title, text, children }: Props): ReactElement {
-  const { isCramped } = useRoom();
+export function EmptyState({ icon, title, text, children }: Props): ReactElement {
+  const { isCramped } = useLayout();
   return (
     <View style={styles.message}>
       <View role="status" aria-live="polite" style={styles.words}>

@@ -12,19 +12,19 @@ import type { Place } from '../places/types';
 import { usePlaces } from '../stores/places';
 
 /** What a screen needs to know of one source. There is no error: a failure is being offline. */
-export interface Feed<T> {
+export interface SavedQuery<T> {
   data: T | undefined;
   isOffline: boolean;
   isFetching: boolean;
   refresh(): Promise<unknown>;
 }
 
-export interface PlaceFeed<T> extends Feed<T> {
+export interface PlaceQuery<T> extends SavedQuery<T> {
   /** Whose data this is. Show this name, not that of the place asked for. */
   place: Place;
 }
 
-export function useFeed<T>(options: UseQueryOptions<T>): Feed<T> {
+export function useSavedQuery<T>(options: UseQueryOptions<T>): SavedQuery<T> {
   const { data, isError, errorUpdateCount, isFetching, refetch } = useQuery(options);
   const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
   const isRestoring = useIsRestoring();
@@ -39,17 +39,21 @@ export function useFeed<T>(options: UseQueryOptions<T>): Feed<T> {
 }
 
 /** Until a new fix has data of its own, it shows the nearest that is saved. */
-export function usePlaceFeed<T>(
+export function usePlaceQuery<T>(
   place: Place,
   optionsFor: (place: Place) => UseQueryOptions<T>,
-): PlaceFeed<T> {
-  const feed = useFeed(optionsFor(place));
+): PlaceQuery<T> {
+  const query = useSavedQuery(optionsFor(place));
   const { favourites, fixes } = usePlaces();
-  const neighbours = feed.data ? [] : neighboursOf(place, favourites, fixes);
+  const neighbours = query.data ? [] : neighboursOf(place, favourites, fixes);
   const saved = useQueries({
     queries: neighbours.map((neighbour) => ({ ...optionsFor(neighbour), enabled: false })),
   });
 
   const nearest = saved.findIndex(({ data }) => data !== undefined);
-  return { ...feed, place: neighbours[nearest] ?? place, data: saved[nearest]?.data ?? feed.data };
+  return {
+    ...query,
+    place: neighbours[nearest] ?? place,
+    data: saved[nearest]?.data ?? query.data,
+  };
 }
