@@ -6,7 +6,9 @@ const LAYERS = [
   ['dev/**', 'test/**', 'bench/**', 'scripts/**'],
   ['src/*.tsx'],
   ['src/app/**'],
-  ['src/components/**'],
+  ...['places', 'weather', 'air', 'rates', 'settings', 'location', 'layout', 'scene', 'ui'].map(
+    (folder) => [`src/components/${folder}/**`],
+  ),
   ['src/lib/hooks/**'],
   ['src/lib/queries/**'],
   ['src/lib/stores/**'],

@@ -2,4 +2,11 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+const { getTransformOptions } = require('../metro.config').transformer;
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.dirname(__dirname)];
+config.transformer.getTransformOptions = getTransformOptions;
+
+module.exports = config;

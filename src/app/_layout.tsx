@@ -13,7 +13,8 @@ export const unstable_settings = {
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.ground } };
 
-const SHEET = { presentation: 'transparentModal', animation: 'fade' } as const;
+// A sheet moves by itself, so that the dimmed screen does not slide with it.
+const SHEET = { presentation: 'transparentModal', animation: 'none' } as const;
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   return <ErrorScreen onRetry={() => void retry()} />;

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,14 +26,14 @@ export default function AddPlace(): ReactElement {
   const [wasRefused, setRefused] = useState(false);
   const Results = scope === 'world' ? WorldResults : TownList;
 
-  const pick = useCallback((place: Place) => {
+  function pick(place: Place): void {
     const favourite = saveFavourite(place);
     setRefused(!favourite);
     if (!favourite) return;
     Keyboard.dismiss();
     activatePlace(favourite.id);
     router.dismissTo('/');
-  }, []);
+  }
 
   return (
     <Page>

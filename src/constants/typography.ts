@@ -1,5 +1,3 @@
-import { Platform } from 'react-native';
-
 export const fontFiles = {
   'Inter-ExtraLight': require('@assets/fonts/Inter-ExtraLight.ttf'),
   'Inter-Regular': require('@assets/fonts/Inter-Regular.ttf'),
@@ -32,7 +30,3 @@ export const typeScale = {
 } as const;
 
 export type TypeSize = keyof typeof typeScale;
-
-/** Phones enlarge text by themselves; a browser only says what size its user prefers. */
-export const browserTextScale: number =
-  Platform.OS === 'web' ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16 : 1;

@@ -1,7 +1,19 @@
-import { DAY, MINUTE, type IsoDate } from './calendar';
+import { DAY, HOUR, MINUTE, SECOND, type IsoDate } from './calendar';
 import { nextMidnight, TASHKENT, type Zone } from './zone';
 
-export const REFRESH_GAP = 30 * MINUTE;
+const REFRESH_GAP = 30 * MINUTE;
+const OLD_AFTER = 6 * HOUR;
+
+export const QUICK_RETRY = SECOND;
+
+/** Why Sabo is checking what is due. */
+export type Occasion = 'timer' | 'screenOpened' | 'appOpened' | 'reconnected';
+
+export interface Failure {
+  inARow: number;
+  /** The wait that a busy provider asked for, or 0. Absent for any other cause. */
+  retryAfter?: number;
+}
 
 /** Weather and air are also due at the place's midnight, which brings a new last day. */
 export function seriesDueAt({ fetchedAt, zone }: { fetchedAt: number; zone: Zone }): number {
@@ -17,4 +29,19 @@ export function ratesDueAt({
   rateDate: IsoDate;
 }): number {
   return Math.max(fetchedAt + REFRESH_GAP, Date.parse(rateDate) + DAY - TASHKENT.offset);
+}
+
+/** How long to wait after a failure. A lost signal may be back at any moment; a limit is not. */
+export function retryGap({ inARow, retryAfter }: Failure, occasion: Occasion): number {
+  const growing = Math.min(2 ** inARow * MINUTE, REFRESH_GAP);
+  if (retryAfter !== undefined) {
+    return Math.min(Math.max(retryAfter, inARow === 1 ? QUICK_RETRY : growing), DAY);
+  }
+  if (occasion === 'reconnected') return 0;
+  return occasion === 'timer' ? growing : MINUTE / 2;
+}
+
+/** Data this old must show its date wherever it has no status pill of its own. */
+export function isOld({ fetchedAt }: { fetchedAt: number }, now: number): boolean {
+  return Math.abs(now - fetchedAt) > OLD_AFTER;
 }

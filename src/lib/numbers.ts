@@ -10,6 +10,10 @@ export function isPresent<T>(value: T | null | undefined): value is T {
   return value !== null && value !== undefined;
 }
 
+export function isMostlyPresent(values: unknown[]): boolean {
+  return values.filter(isPresent).length > values.length / 2;
+}
+
 export function sum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }

@@ -78,6 +78,9 @@ async function* walk(app, page, language) {
   await app.relaunch('/settings');
   await app.button(locale.settings.clear).click();
   await page.getByRole('alert').waitFor();
+  yield 'the question before clearing';
+  await app.button(locale.settings.clearConfirm).click();
+  await page.getByRole('alert').waitFor();
   yield 'Settings';
   await app.tab(locale.tabs.weather).click();
   await app.text(locale.status.nothingSaved).waitFor();

@@ -26,7 +26,11 @@ export async function drive(page, appUrl) {
     button: (name) => page.getByRole('button', { name, exact: true }),
     tab: (name) => page.getByRole('tab', { name, exact: true }),
     card: (name) => page.getByRole('region', { name, exact: true }),
-    text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
+    text: (text) =>
+      page
+        .getByText(text, { exact: true })
+        .and(page.locator(':not([inert] *)'))
+        .filter({ visible: true }),
     chip: () => app.button(/, change place$/),
   };
 

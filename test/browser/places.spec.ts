@@ -10,9 +10,9 @@ const savedNames = (page) =>
   );
 
 async function readyToDrag(page) {
-  await page.getByTestId('grip').first().hover();
-  // The list measures its rows before it lets one be dragged, and gives no sign when it has.
-  await page.waitForTimeout(2000);
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 1 });
+  // Longer than a double tap.
+  await page.waitForTimeout(400);
 }
 
 async function openSheet(app, page, rows) {
@@ -57,7 +57,7 @@ test('dragging reorders the favourites, and the order survives a relaunch', asyn
 test('a swipe uncovers the button that deletes a favourite', async ({ app, page }) => {
   await openSheet(app, page, usedPhone(PLACES));
   await slide(page, app.button(/^Nukus/), -150, 0);
-  await page.getByTestId('swipe-delete').nth(1).tap();
+  await page.getByTestId('swipe-delete').tap();
   await expect(page.getByTestId('favourite')).toHaveText([/^Samarkand/, /^Termez/]);
   expect(await savedNames(page)).toEqual(['Samarkand', 'Termez']);
 });
@@ -69,7 +69,7 @@ test('a swipe with a mouse does not count as a click on the row', async ({ app, 
   await page.mouse.down();
   await page.mouse.move(110, (await row.boundingBox()).y + 30, { steps: 15 });
   await page.mouse.up();
-  await page.getByTestId('swipe-delete').nth(1).click();
+  await page.getByTestId('swipe-delete').click();
   await expect(page.getByTestId('favourite')).toHaveText([/^Samarkand/, /^Termez/]);
 });
 
@@ -89,37 +89,82 @@ test('a row dragged to the edge scrolls the list, also after a visit to Add plac
   await page.goBack();
   await readyToDrag(page);
   const farRow = page.getByTestId('favourite').nth(19);
-  await slide(page, page.getByTestId('grip').first(), 0, 500, () =>
+  await slide(page, page.getByTestId('grip').first(), 0, 540, () =>
     expect(farRow).toBeInViewport(),
   );
   await expect.poll(async () => (await savedNames(page)).indexOf('Tashkent')).toBeGreaterThan(12);
 });
 
-/** Opens the sheet with the gesture libraries held back, and returns a way to let them load. */
-async function openSheetSlowly(app, page, places) {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  const request = new Promise((resolve) => page.route('**/GestureList-*', resolve));
-  await app.open(usedPhone(places), '/locations');
-  const route = await request;
-  return () => route.continue();
-}
+test('one row is swiped open at a time, with its name in view; a tap or Edit closes it', async ({
+  app,
+  page,
+}) => {
+  const openBins = page.getByTestId('swipe-delete').and(page.locator(':enabled'));
+  await openSheet(app, page, usedPhone(PLACES));
+  await slide(page, app.button(/^Nukus/), -150, 0);
+  await expect(app.text('Nukus')).toBeInViewport({ ratio: 1 });
+  await app.text('Nukus').tap();
+  await expect(openBins).toHaveCount(0);
 
-test('the list keeps its place when the gestures load', async ({ app, page }) => {
-  const loadGestures = await openSheetSlowly(app, page, someTowns(20));
-  const lastRow = page.getByTestId('favourite').nth(19);
-  await lastRow.scrollIntoViewIfNeeded();
-  await loadGestures();
-  await expect(page.getByTestId('grip').nth(19)).toBeInViewport();
+  await slide(page, app.button(/^Nukus/), -150, 0);
+  await slide(page, app.button(/^Termez/), -150, 0);
+  await expect(openBins).toHaveCount(1);
+  await app.button('Edit').tap();
+  await page.waitForTimeout(400);
+  await app.button('Done').tap();
+  await expect(app.button(/^Samarkand.*Shown now/)).toBeVisible();
+  await expect(openBins).toHaveCount(0);
 });
 
-test('a tap is not lost when the gestures load under the finger', async ({ app, page }) => {
-  const loadGestures = await openSheetSlowly(app, page, PLACES);
-  await app.button(/^Nukus/).hover();
-  await page.mouse.down();
-  await loadGestures();
-  await page.waitForTimeout(2000);
-  await page.mouse.up();
-  await expect(app.chip()).toContainText('Nukus');
+async function doubleTap(page, target) {
+  await target.tap({ trial: true });
+  const { x, y, width, height } = await target.boundingBox();
+  const devtools = await page.context().newCDPSession(page);
+  const start = Date.now() / 1000;
+  for (const timestamp of [start, start + 0.15]) {
+    const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp,
+    });
+    await page.waitForTimeout(150);
+  }
+  await page.waitForTimeout(600);
+}
+
+test('a double tap does what one tap does', async ({ app, page }) => {
+  await app.open();
+  await doubleTap(page, app.button('Pick a place'));
+  await expect(page.getByRole('searchbox')).toBeVisible();
+
+  await app.open(usedPhone(PLACES));
+  await doubleTap(page, app.chip());
+  await slide(page, app.button(/^Nukus/), -150, 0);
+  await doubleTap(page, page.getByTestId('swipe-delete'));
+  await doubleTap(page, app.button('Add place'));
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  expect(await savedNames(page)).toEqual(['Samarkand', 'Termez']);
+});
+
+test('a short flick closes a sheet, and a short slow pull does not', async ({ app, page }) => {
+  await openSheet(app, page, usedPhone(PLACES));
+  await slide(page, app.text('Locations'), 0, 60);
+  await readyToDrag(page);
+
+  const { x, y } = await app.text('Locations').boundingBox();
+  const devtools = await page.context().newCDPSession(page);
+  const start = Date.now() / 1000;
+  for (const [step, type] of ['touchStart', 'touchMove', 'touchMove', 'touchEnd'].entries()) {
+    const touchPoints = type === 'touchEnd' ? [] : [{ x: x + 20, y: y + 30 * step }];
+    await devtools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints,
+      timestamp: start + step / 60,
+    });
+  }
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('one town’s numbers never appear under another’s name, not even for a frame', async ({

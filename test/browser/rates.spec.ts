@@ -21,6 +21,6 @@ test('after scrolling to the end, a search in any language shows its one row', a
     await page.getByRole('searchbox').fill(query);
     await expect(page.getByTestId('rate')).toHaveText([new RegExp(`1 ${code}`)]);
     await expect(page.getByTestId('rate')).toBeInViewport();
-    await app.button('Clear the text').click();
+    await app.button('Clear the text').click({ delay: 400 });
   }
 });

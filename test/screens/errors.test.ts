@@ -1,7 +1,9 @@
+import { screen } from 'expo-router/testing-library';
+
 import { sampleAir } from '../../dev/samples/air';
 import { AFTERNOON, town, userRows } from '../support/storedRows';
 
-import { launch, says, shows, sources, tap, temperature } from './phone';
+import { launch, sources, tap, temperature } from './phone';
 
 test('a screen that fails to render says so in the chosen language, and leads on', async () => {
   const air = sampleAir(town('Samarkand'), AFTERNOON);
@@ -16,7 +18,7 @@ test('a screen that fails to render says so in the chosen language, and leads on
   );
   console.error.mockClear();
 
-  expect(shows('Что-то пошло не так')).toBe(true);
+  expect(screen).toShow('Что-то пошло не так');
   await console.error.withImplementation(
     () => {},
     () => tap('Перейти к погоде'),
@@ -35,6 +37,6 @@ test.each(['/locations', '/add-place', '/pollutant/pm25'])(
   async (path) => {
     await launch({ path });
     await tap('Close');
-    expect(says('Use my location')).toBe(true);
+    expect(screen).toSay('Use my location');
   },
 );

@@ -1,19 +1,10 @@
+import { screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { storage } from '../support/storage';
 import { AFTERNOON, cacheRows, town, userRows } from '../support/storedRows';
 
-import {
-  launch,
-  never,
-  NOTHING_SAVED,
-  says,
-  shows,
-  sources,
-  tap,
-  temperature,
-  wait,
-} from './phone';
+import { launch, never, NOTHING_SAVED, sources, tap, temperature, wait } from './phone';
 
 const IN_TASHKENT = { lat: 41.31, lon: 69.28 };
 const rows = { ...userRows([], { fixes: [IN_TASHKENT] }), ...cacheRows([IN_TASHKENT], AFTERNOON) };
@@ -44,8 +35,11 @@ test.each([
   sources.locate.mockResolvedValue({ problem });
   await launch();
   await tap('Use my location');
-  expect([shows(explanation), says('Pick a place')]).toEqual([true, true]);
-  expect(says('Open system settings')).toBe(problem === 'blocked');
+  expect(screen).toShow(explanation);
+  expect(screen).toSay('Pick a place');
+  expect(screen.queryAllByLabelText('Open system settings')).toHaveLength(
+    problem === 'blocked' ? 1 : 0,
+  );
 });
 
 test('a blocked location leads from the sheet to the system’s settings', async () => {
@@ -59,7 +53,8 @@ test('a blocked location leads from the sheet to the system’s settings', async
 test('the last fix shows at once while a new one is awaited', async () => {
   sources.locate.mockImplementation(never);
   await launch({ rows, online: false });
-  expect([says('Tashkent, change place'), temperature()]).toEqual([true, '12°']);
+  expect(screen).toSay('Tashkent, change place');
+  expect(temperature()).toBe('12°');
 });
 
 test('a refresh takes a new fix', async () => {
@@ -67,14 +62,17 @@ test('a refresh takes a new fix', async () => {
   await launch({ rows });
   moveTo(39.65, 66.96);
   await tap(/Refresh/);
-  expect([says('Samarkand, change place'), temperature(), prompts()]).toEqual([true, '20°', 0]);
+  expect(screen).toSay('Samarkand, change place');
+  expect(temperature()).toBe('20°');
+  expect(prompts()).toBe(0);
 });
 
 test('offline, a fix close by uses the saved weather, also after a relaunch', async () => {
   moveTo(41.32, 69.29);
   for (const saved of [rows, undefined]) {
     await launch({ rows: saved, online: false });
-    expect([temperature(), shows('Offline · updated 14:12')]).toEqual(['12°', true]);
+    expect(temperature()).toBe('12°');
+    expect(screen).toShow('Offline · updated 14:12');
   }
 });
 
@@ -85,28 +83,32 @@ test('a neighbour’s saved weather goes under the neighbour’s name', async ()
     rows: { ...userRows([salar], { activePlaceId: 'current' }), ...cacheRows([salar], AFTERNOON) },
     online: false,
   });
-  expect([says('Salar, change place'), shows(NOTHING_SAVED)]).toEqual([true, false]);
+  expect(screen).toSay('Salar, change place');
+  expect(screen).not.toShow(NOTHING_SAVED);
 });
 
 test('offline, a fix in another town shows none of the last town’s numbers', async () => {
   moveTo(39.65, 66.96);
   await launch({ rows, online: false });
-  expect([says('Samarkand, change place'), shows(NOTHING_SAVED), temperature()]).toEqual([
-    true,
-    true,
-    undefined,
-  ]);
+  expect(screen).toSay('Samarkand, change place');
+  expect(screen).toShow(NOTHING_SAVED);
+  expect(temperature()).toBe(undefined);
 });
 
 test('deleting the only favourite leaves the two buttons, with no prompt', async () => {
-  const isEmptyState = () => says('Use my location') && says('Pick a place') && !temperature();
+  function expectEmptyState() {
+    expect(screen).toSay('Use my location');
+    expect(screen).toSay('Pick a place');
+    expect(temperature()).toBeUndefined();
+  }
   await launch({ rows: userRows([town('Termez')]), path: '/locations' });
   await tap('Edit');
   await tap('Delete Termez');
   await tap('Close');
-  expect(isEmptyState()).toBe(true);
+  expectEmptyState();
   await launch();
-  expect([isEmptyState(), prompts()]).toEqual([true, 0]);
+  expectEmptyState();
+  expect(prompts()).toBe(0);
 });
 
 test.each(['lapsed', 'off'])(
@@ -114,20 +116,18 @@ test.each(['lapsed', 'off'])(
   async (problem) => {
     sources.locate.mockResolvedValue({ problem });
     await launch({ rows });
-    expect([temperature(), shows('Showing your last known location'), prompts()]).toEqual([
-      '12°',
-      true,
-      0,
-    ]);
+    expect(temperature()).toBe('12°');
+    expect(screen).toShow('Showing your last known location');
+    expect(prompts()).toBe(0);
     moveTo(41.31, 69.28);
     await tap('Use my location');
-    expect(shows('Showing your last known location')).toBe(false);
+    expect(screen).not.toShow('Showing your last known location');
   },
 );
 
 test('the star saves where the phone is now, not an old fix', async () => {
   await launch({ rows: userRows([town('Nukus')], { fixes: [IN_TASHKENT] }), path: '/locations' });
-  expect(shows('Last known: Tashkent')).toBe(true);
+  expect(screen).toShow('Last known: Tashkent');
   moveTo(39.77, 64.43);
   await tap('Add the current location to favourites');
   expect(storage.dataOf('sabo/places').favourites[1].name).toBe('Bukhara');
@@ -142,5 +142,5 @@ test('a position that arrives after the user has gone on changes nothing', async
   await tap('Add place');
   await wait(4000);
   await tap('Close');
-  expect(says(/^Nukus.*Shown now/)).toBe(true);
+  expect(screen).toSay(/^Nukus.*Shown now/);
 });

@@ -19,9 +19,7 @@ import {
   launch,
   leaveAndReturn,
   NOTHING_SAVED,
-  says,
   setOnline,
-  shows,
   sources,
   spokenBy,
   switchTo,
@@ -35,7 +33,7 @@ const on14th = (time) => inTashkent(`2026-10-14T${time}`);
 
 test('with nothing saved it says so, and loads by itself once connected', async () => {
   await launch({ rows: userRows([SAMARKAND]), online: false });
-  expect(shows(NOTHING_SAVED)).toBe(true);
+  expect(screen).toShow(NOTHING_SAVED);
   await setOnline(true);
   expect(temperature()).toBe('20°');
 });
@@ -46,10 +44,11 @@ test('neither age nor failed refreshes delete anything', async () => {
     for (const name of ['Nukus', 'Samarkand']) {
       await switchTo(name);
       expect(spokenBy('day')).toHaveLength(11);
-      expect(shows('Offline · updated 14 Oct, 14:12')).toBe(true);
+      expect(screen).toShow('Offline · updated 14 Oct, 14:12');
     }
     await tap('Rates');
-    expect([shows('1 USD'), shows('Offline · updated 14 Oct, 14:12')]).toEqual([true, true]);
+    expect(screen).toShow('1 USD');
+    expect(screen).toShow('Offline · updated 14 Oct, 14:12');
     await wait(10 * MINUTE);
   }
 });
@@ -68,9 +67,11 @@ test('the current block counts for 30 minutes, and then the stored hours move on
   };
 
   await launch({ rows, at: on14th('08:10'), online: false });
-  expect([temperature(), says(/^Now, 8°/)]).toEqual(['8°', true]);
+  expect(temperature()).toBe('8°');
+  expect(screen).toSay(/^Now, 8°/);
   await launch({ at: on14th('14:40'), online: false });
-  expect([temperature(), says(/^Now, 19°/)]).toEqual(['19°', true]);
+  expect(temperature()).toBe('19°');
+  expect(screen).toSay(/^Now, 19°/);
   await tap('Air');
   expect(screen.getByTestId('aqi')).toHaveTextContent('137');
 });
@@ -81,10 +82,10 @@ test('two days on, the badge has a date, past days are gone and last year is hid
     at: AFTERNOON + 2 * DAY,
     online: false,
   });
-  expect(shows('Offline · updated 14 Oct, 18:40')).toBe(true);
+  expect(screen).toShow('Offline · updated 14 Oct, 18:40');
   expect(spokenBy('day')).toHaveLength(12);
   expect(spokenBy('day')[0]).toMatch(/^Today, 16 Oct/);
-  expect(shows('This day last year')).toBe(false);
+  expect(screen).not.toShow('This day last year');
 });
 
 test.each([
@@ -94,10 +95,10 @@ test.each([
   'past the stored hours, %s shows the last one, %s, and never Now or Today',
   async (path, hour) => {
     await launch({ rows: usedPhone([SAMARKAND]), at: AFTERNOON + 20 * DAY, online: false, path });
-    expect(shows('Saved data is out of date')).toBe(true);
-    expect(shows(`This is the last saved hour: ${hour}.`)).toBe(true);
+    expect(screen).toShow('Saved data is out of date');
+    expect(screen).toShow(`This is the last saved hour: ${hour}.`);
     expect(screen.getByTestId(/temperature|aqi/)).toHaveTextContent(/\d/);
-    expect(shows(/\b(now|today)\b/i)).toBe(false);
+    expect(screen).not.toShow(/\b(now|today)\b/i);
   },
 );
 
@@ -107,20 +108,32 @@ test('a pull in airplane mode stops at once, and the connection’s return refre
   act(() => control().onRefresh());
   expect(control().refreshing).toBe(true);
   await wait();
-  expect([control().refreshing, shows('Offline · updated 09:00')]).toEqual([false, true]);
+  expect(control().refreshing).toBe(false);
+  expect(screen).toShow('Offline · updated 09:00');
 
   await setOnline(true);
-  expect([shows(/Offline/), shows('14:12')]).toEqual([false, true]);
+  expect(screen).not.toShow(/Offline/);
+  expect(screen).toShow('14:12');
 });
 
-test('air and last year fail apart from the forecast', async () => {
-  sources.air.mockRejectedValue(new Error('Refused'));
+test('when the history fails, its card is hidden and the rest is fresh', async () => {
   sources.lastYear.mockRejectedValue(new Error('Refused'));
+  await launch({ rows: usedPhone([SAMARKAND], AFTERNOON - DAY) });
+  expect(sources.lastYear).toHaveBeenCalledTimes(1);
+  expect(screen).not.toShow('This day last year');
+  expect(screen).toSay('Updated 14:12, Refresh');
+  expect(spokenBy('day')).toHaveLength(14);
+});
+
+test('the air fails apart from the forecast, and a saved last year is not asked for again', async () => {
+  sources.air.mockRejectedValue(new Error('Refused'));
   await launch({ rows: usedPhone([SAMARKAND], on14th('09:00')), at: on14th('14:05') });
   await tap('Updated 14:05, Refresh');
-  expect([shows(/Offline/), shows('14 Oct 2025')]).toEqual([false, true]);
+  expect(sources.lastYear).not.toHaveBeenCalled();
+  expect(screen).not.toShow(/Offline/);
+  expect(screen).toShow('14 Oct 2025');
   await tap('Air');
-  expect(shows('Offline · updated 09:00')).toBe(true);
+  expect(screen).toShow('Offline · updated 09:00');
 });
 
 test('a cold start asks for weather and air alone, and an open screen again at 30 minutes', async () => {

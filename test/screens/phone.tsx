@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 import { AppState } from 'react-native';
 
 import { Providers } from '@/Providers';
@@ -10,9 +11,12 @@ import { sampleSearch } from '../../dev/samples/world';
 import { storage } from '../support/storage';
 import { AFTERNOON } from '../support/storedRows';
 
-// The router's test library puts in a mock that is too thin for the sortable list.
+import { labelOf } from './matchers';
+
+// The router's test library puts in a mock that is too thin for the gesture handler.
 jest.dontMock('react-native-reanimated');
 
+let taps = 0;
 let isOnline, reportConnection, running;
 
 /** The stand-in sources, as mocks that a test can count or change. */
@@ -40,6 +44,9 @@ beforeEach(() => {
   });
 });
 
+/** Called for each render that React commits. */
+export const onCommit = jest.fn();
+
 export const never = () => new Promise(() => {});
 
 /** Lets time pass in steps, so that React renders between the timers. */
@@ -54,7 +61,11 @@ export async function launch({ rows, at = AFTERNOON, online = true, path = '/' }
   if (rows) storage.reset(rows);
   isOnline = online;
   jest.useFakeTimers({ now: at });
-  const wrapper = ({ children }) => <Providers sources={sources}>{children}</Providers>;
+  const wrapper = ({ children }) => (
+    <Profiler id="app" onRender={onCommit}>
+      <Providers sources={sources}>{children}</Providers>
+    </Profiler>
+  );
   running = renderRouter('src/app', { initialUrl: path, wrapper });
   await wait();
 }
@@ -74,9 +85,11 @@ export async function leaveAndReturn(at) {
   await wait();
 }
 
-export async function tap(name) {
-  fireEvent.press(screen.getByRole(/button|link|tab$|radio$/, { name }));
-  await wait();
+/** Each tap lands on a spot of its own, unless `spot` says that the finger stayed where it was. */
+export async function tap(name, spot = 100 * ++taps) {
+  const nativeEvent = { timestamp: Date.now(), pageX: 0, pageY: spot };
+  fireEvent.press(screen.getByRole(/button|link|tab$|radio$/, { name }), { nativeEvent });
+  await wait(300);
 }
 
 export async function type(text) {
@@ -89,12 +102,7 @@ export async function switchTo(name) {
   await tap(new RegExp(`^${name},`));
 }
 
-export const spokenBy = (testID) =>
-  screen
-    .queryAllByTestId(testID)
-    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+export const spokenBy = (testID) => screen.queryAllByTestId(testID).map(labelOf);
 export const temperature = () => screen.queryByTestId('temperature')?.props.children;
-export const shows = (text) => screen.queryAllByText(text).length > 0;
-export const says = (label) => screen.queryAllByLabelText(label).length > 0;
 
 export const NOTHING_SAVED = 'No saved data yet; connect to load';

@@ -1,12 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 
 import { colors } from '@/constants/theme';
-import { MINUTE } from '@/lib/calendar';
+import { DAY, MINUTE } from '@/lib/calendar';
 
 import { sampleRates } from '../../dev/samples/rates';
-import { AFTERNOON, inTashkent, town, usedPhone, userRows } from '../support/storedRows';
+import { AFTERNOON, inTashkent, row, town, usedPhone, userRows } from '../support/storedRows';
 
-import { launch, says, shows, sources, spokenBy, tap, wait } from './phone';
+import { launch, sources, spokenBy, tap, wait } from './phone';
 
 const FRIDAY = inTashkent('2026-10-16T12:00');
 const SUNDAY = inTashkent('2026-10-18T12:00');
@@ -46,21 +46,48 @@ test('with no place chosen, rows show the nominal, the undivided rate and a sign
 test('Friday’s rates on a Sunday are not offline, and only a refresh asks twice', async () => {
   sources.rates.mockImplementation(async () => ({ ...sampleRates(FRIDAY), fetchedAt: Date.now() }));
   await launch({ rows: usedPhone([town('Samarkand')], FRIDAY), at: SUNDAY });
-  expect(says(/UZS per USD, 16 Oct$/)).toBe(true);
+  expect(screen).toSay(/UZS per USD, 16 Oct$/);
 
   await openRatesFiveTimes();
-  expect([shows('16 Oct 2026'), shows(/Offline/)]).toEqual([true, false]);
+  expect(screen).toShow('16 Oct 2026');
+  expect(screen).not.toShow(/Offline/);
   expect(sources.rates).toHaveBeenCalledTimes(1);
   await tap(/Refresh/);
   expect(sources.rates).toHaveBeenCalledTimes(2);
 });
 
-test('a failing bank leaves the saved set with the badge, and is not pestered', async () => {
-  sources.rates.mockRejectedValue(new Error('The bank listed no rates'));
-  await launch({ rows: usedPhone([town('Samarkand')], FRIDAY), at: SUNDAY });
-  await openRatesFiveTimes();
-  expect([shows('1 USD'), shows('Offline · updated 16 Oct, 12:00')]).toEqual([true, true]);
+test('a failing bank leaves the saved set with the badge, and opening Rates asks again', async () => {
+  sources.rates.mockRejectedValueOnce(new Error('Refused'));
+  await launch({ rows: usedPhone([town('Samarkand')], FRIDAY), at: SUNDAY, path: '/rates' });
+  expect(screen).toShow('1 USD');
+  expect(screen).toShow('Offline · updated 16 Oct, 12:00');
+
+  await tap('Settings');
+  await wait(MINUTE);
   expect(sources.rates).toHaveBeenCalledTimes(1);
+  await tap('Rates');
+  expect(screen).toShow(/18 Oct 2026/);
+});
+
+test.each([
+  ['is older than the saved one', { rateDate: '2026-10-01' }],
+  ['is dated 2062', { rateDate: '2062-10-18' }],
+  ['has one currency', { rows: sampleRates(SUNDAY).rows.slice(0, 1) }],
+])('a list that %s leaves the saved set', async (_, fault) => {
+  sources.rates.mockResolvedValue({ ...sampleRates(SUNDAY), ...fault });
+  await launch({ rows: usedPhone([], FRIDAY), at: SUNDAY, path: '/rates' });
+  expect(screen).toShow(/16 Oct 2026/);
+  expect(screen).toShow('1 USD');
+});
+
+test('a saved list dated 2062 is replaced within a day', async () => {
+  const misdated = row({ ...sampleRates(FRIDAY), rateDate: '2062-10-16' });
+  await launch({
+    rows: { ...userRows([]), 'sabo/cache/rates': misdated },
+    at: FRIDAY + DAY,
+    path: '/rates',
+  });
+  expect(screen).toShow(/17 Oct 2026/);
 });
 
 test('rates refresh once it is tomorrow in Tashkent, whatever the phone’s date', async () => {
@@ -69,5 +96,5 @@ test('rates refresh once it is tomorrow in Tashkent, whatever the phone’s date
     at: Date.parse('2026-10-14T19:05Z'),
     path: '/rates',
   });
-  expect(shows('15 Oct 2026')).toBe(true);
+  expect(screen).toShow('15 Oct 2026');
 });

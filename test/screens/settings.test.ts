@@ -1,10 +1,11 @@
+import { screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { sampleSearch } from '../../dev/samples/world';
 import { storage } from '../support/storage';
-import { AFTERNOON, someTowns, town, usedPhone, userRows } from '../support/storedRows';
+import { AFTERNOON, someTowns, town, usedPhone, userRows, withCopies } from '../support/storedRows';
 
-import { launch, says, shows, sources, spokenBy, tap, temperature } from './phone';
+import { launch, sources, spokenBy, tap, temperature } from './phone';
 
 const requestCount = () =>
   ['forecast', 'air', 'lastYear', 'rates'].flatMap((name) => sources[name].mock.calls).length;
@@ -15,7 +16,9 @@ test('the unit changes the screens with no request', async () => {
   await tap('Settings');
   await tap('°F · mph');
   await tap('Weather');
-  expect([temperature(), says('Wind 7 mph'), requestCount()]).toEqual(['68°', true, before]);
+  expect(temperature()).toBe('68°');
+  expect(screen).toSay('Wind 7 mph');
+  expect(requestCount()).toBe(before);
 });
 
 test('the language renames towns and currencies offline, and leaves a searched name alone', async () => {
@@ -27,12 +30,13 @@ test('the language renames towns and currencies offline, and leaves a searched n
   await tap('Settings');
   await tap('Русский');
   await tap('Курсы');
-  expect(shows('Доллар США')).toBe(true);
+  expect(screen).toShow('Доллар США');
   await tap('Погода');
   await tap('Самарканд, сменить место');
   expect(spokenBy('favourite')[1]).toMatch(/^Xi'an/);
   await tap('Изменить');
-  expect([says("Удалить: Xi'an"), requestCount()]).toEqual([true, before]);
+  expect(screen).toSay("Удалить: Xi'an");
+  expect(requestCount()).toBe(before);
 });
 
 test('clearing the cache empties three tabs for good, and keeps places and settings', async () => {
@@ -40,18 +44,29 @@ test('clearing the cache empties three tabs for good, and keeps places and setti
   async function expectEmptyTabs() {
     for (const tab of ['Погода', 'Воздух', 'Курсы']) {
       await tap(tab);
-      expect(shows(/^Сохранённых данных пока нет/)).toBe(true);
+      expect(screen).toShow(/^Сохранённых данных пока нет/);
     }
   }
 
-  await launch({ rows: usedPhone(places, AFTERNOON, settings), online: false });
+  await launch({ rows: withCopies(usedPhone(places, AFTERNOON, settings)), online: false });
   await tap('Настройки');
   await tap('Очистить кеш');
-  expect(shows(/удалены/)).toBe(true);
+  await tap('Удалить');
+  expect(screen).toShow(/удалены/);
   await expectEmptyTabs();
   await launch({ online: false });
   await expectEmptyTabs();
-  expect(storage.rows).toEqual(userRows(places, settings));
+  expect(storage.rows).toEqual(withCopies(userRows(places, settings)));
+});
+
+test('clearing the cache asks first, and a no deletes nothing', async () => {
+  const rows = withCopies(usedPhone([town('Samarkand')]));
+  await launch({ rows, online: false, path: '/settings' });
+  await tap('Clear cached data');
+  expect(screen).toShow(/^Delete the saved weather/);
+  await tap('Cancel');
+  expect(screen).not.toShow(/^Delete/);
+  expect(storage.rows).toEqual(rows);
 });
 
 test('About links each source', async () => {

@@ -1,11 +1,8 @@
-import { Dimensions, ScrollView } from 'react-native';
+import { Dimensions } from 'react-native';
 
 import '../support/setup';
 
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
-
-// The mocked scroll view has no native tag, which Reanimated asks for.
-ScrollView.prototype.getScrollableNode = () => 1;
 
 // Jest has no layout engine, so FlashList is given sizes.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

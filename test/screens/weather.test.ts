@@ -6,18 +6,7 @@ import { MINUTE } from '@/lib/calendar';
 import { sampleForecast } from '../../dev/samples/weather';
 import { AFTERNOON, inTashkent, town, userRows } from '../support/storedRows';
 
-import {
-  launch,
-  never,
-  says,
-  shows,
-  sources,
-  spokenBy,
-  tap,
-  temperature,
-  type,
-  wait,
-} from './phone';
+import { launch, never, sources, spokenBy, tap, temperature, type, wait } from './phone';
 
 const rows = userRows([town('Samarkand')]);
 
@@ -53,7 +42,7 @@ test('a skeleton stands in while the first forecast loads', async () => {
 test('a day opens to its sun times and hours', async () => {
   await launch({ rows });
   await tap(/^Friday, 16 Oct/);
-  expect(shows('Sunrise 06:45 · Sunset 17:51')).toBe(true);
+  expect(screen).toShow('Sunrise 06:45 · Sunset 17:51');
   expect(spokenBy('hour')).toHaveLength(10 + 24);
 });
 
@@ -69,14 +58,14 @@ test('Uzbek shows 23:40 as 23:40', async () => {
     rows: userRows([town('Samarkand')], { language: 'uz' }),
     at: inTashkent('2026-10-14T23:40'),
   });
-  expect(shows('23:40')).toBe(true);
+  expect(screen).toShow('23:40');
 });
 
 test('now and today are the place’s, while on the phone it is still yesterday', async () => {
   await launch({ rows, at: Date.parse('2026-10-14T20:30Z') });
   expect(spokenBy('hour')[1]).toMatch(/^02:00/);
   expect(spokenBy('day')[0]).toMatch(/^Today, 15 Oct/);
-  expect(shows('15 Oct 2025')).toBe(true);
+  expect(screen).toShow('15 Oct 2025');
   expect(screen.getAllByTestId('hour')[0].findByProps({ code: 0 }).props.isDay).toBe(false);
 });
 
@@ -84,8 +73,9 @@ test('an open screen moves to the new day at midnight', async () => {
   await launch({ rows, at: inTashkent('2026-10-14T23:59') });
   await wait(2 * MINUTE);
   expect(spokenBy('day')[0]).toMatch(/^Today, 15 Oct/);
-  expect([spokenBy('hour').length, spokenBy('day').length]).toEqual([24, 14]);
-  expect(shows('15 Oct 2025')).toBe(true);
+  expect(spokenBy('hour').length).toBe(24);
+  expect(spokenBy('day').length).toBe(14);
+  expect(screen).toShow('15 Oct 2025');
 });
 
 test('last year’s difference is that of the numbers shown', async () => {
@@ -106,5 +96,5 @@ test('a missing temperature or unknown code is a dash, and the rest shows', asyn
   forecastWith(({ current }) => Object.assign(current, { temp: null, code: 4 }));
   await launch({ rows: userRows([town('Samarkand')], { unit: 'F' }) });
   expect(temperature()).toBe('—');
-  expect(says('Now, —, No data, Wind 7 mph, Humidity 33%')).toBe(true);
+  expect(screen).toSay('Now, —, No data, Wind 7 mph, Humidity 33%');
 });

@@ -6,7 +6,7 @@ import { answerTo } from './answers';
  * Answers axios in place of the network, and returns the URLs asked for.
  * `reply` gets the usual answer, and gives a body, an HTTP status or `HANG`.
  */
-export function provide(reply = (answer) => answer) {
+export function provide(reply = (answer) => answer, headers = {}) {
   const asked = [];
   axios.defaults.adapter = async (config) => {
     const url = new URL(axios.getUri(config));
@@ -14,10 +14,10 @@ export function provide(reply = (answer) => answer) {
     const body = reply(answerTo(url, Date.now()));
     if (body === HANG)
       await new Promise((resolve) => config.timeout && setTimeout(resolve, config.timeout));
-    if (body === HANG || typeof body === 'number') throw new AxiosError('The request failed');
+    if (body === HANG) throw new AxiosError('The request timed out');
     return {
-      status: 200,
-      headers: {},
+      status: typeof body === 'number' ? body : 200,
+      headers,
       config,
       data: typeof body === 'string' ? body : JSON.stringify(body),
     };

@@ -1,3 +1,6 @@
+/** Lets the reads and writes under way end. */
+export const settle = () => new Promise((resolve) => setImmediate(resolve));
+
 /** Stands in for AsyncStorage. `fault` runs before each call, and may throw or delay it. */
 export const storage = {
   rows: {},

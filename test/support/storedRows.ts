@@ -45,6 +45,13 @@ export function userRows(places, { fixes = [], ...settings } = {}) {
   };
 }
 
+/** As after a launch, which gives the settings and the places a second copy. */
+export const withCopies = (rows) => ({
+  ...rows,
+  'sabo/settings/copy': rows['sabo/settings'],
+  'sabo/places/copy': rows['sabo/places'],
+});
+
 export function cacheRows(places, fetchedAt) {
   const rows = { 'sabo/cache/rates': row(sampleRates(fetchedAt)) };
   for (const place of places) {

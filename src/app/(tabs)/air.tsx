@@ -1,9 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { AirCards } from '@/components/air/AirCards';
-import { PlaceScreen } from '@/components/layout/PlaceScreen';
-import { useLagWhileHidden } from '@/components/layout/TabPage';
-import { NoPlace } from '@/components/places/emptyScreens';
+import { NoPlace } from '@/components/places/NoPlace';
+import { PlaceScreen } from '@/components/places/PlaceScreen';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { useActivePlace } from '@/lib/hooks/useActivePlace';
 import { useAir } from '@/lib/hooks/useAir';
@@ -13,15 +12,15 @@ import type { Place } from '@/lib/places/types';
 const CARD_HEIGHTS = [272, 254, 250];
 
 export default function AirTab(): ReactElement {
-  const place = useLagWhileHidden(useActivePlace());
+  const place = useActivePlace();
   return place ? <AirAt place={place} /> : <NoPlace />;
 }
 
-const AirAt = memo(function AirAt({ place }: { place: Place }): ReactElement {
+function AirAt({ place }: { place: Place }): ReactElement {
   const query = useAir(place);
   return (
     <PlaceScreen query={query} skeleton={<SkeletonCards heights={CARD_HEIGHTS} />}>
       {query.data && <AirCards place={query.place} series={query.data} />}
     </PlaceScreen>
   );
-});
+}

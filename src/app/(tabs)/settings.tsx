@@ -9,13 +9,10 @@ import { UnitSection } from '@/components/settings/UnitSection';
 import { commonStyles } from '@/components/ui/commonStyles';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { useFrameLate } from '@/lib/hooks/useAfterPaint';
-import { LaggingLocaleContext, useLocale } from '@/lib/hooks/useLocale';
+import { useLocale } from '@/lib/hooks/useLocale';
 
 export default function SettingsTab(): ReactElement {
-  const locale = useLocale();
-  const { t } = locale;
-  const lateWords = useFrameLate(locale);
+  const { t } = useLocale();
   return (
     <Page>
       <ScrollView contentContainerStyle={[commonStyles.stack, styles.content]}>
@@ -25,10 +22,7 @@ export default function SettingsTab(): ReactElement {
         <LanguageSection caption={t('settings.language')} />
         <UnitSection />
         <StorageSection />
-        {/* The tick need not wait for the small print, which follows one frame later. */}
-        <LaggingLocaleContext value={lateWords}>
-          <AboutSections />
-        </LaggingLocaleContext>
+        <AboutSections />
       </ScrollView>
     </Page>
   );

@@ -1,16 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OutOfDate } from '@/components/layout/dataStates';
-import { LaterCards } from '@/components/layout/LaterCards';
-import { LastLocationNotice } from '@/components/places/locationNotices';
+import { LastLocationNotice } from '@/components/location/locationNotices';
 import { commonStyles } from '@/components/ui/commonStyles';
 import { colors } from '@/constants/theme';
 import type { AirSeries } from '@/lib/air/types';
 import { pastVerdictOf, verdictOf } from '@/lib/air/verdict';
 import { useAirMoment } from '@/lib/hooks/useAir';
-import { placeKey } from '@/lib/places/coordinates';
 import type { Place } from '@/lib/places/types';
 
 import { AirCredit } from './AirCredit';
@@ -26,7 +24,7 @@ interface Props {
   series: AirSeries;
 }
 
-export const AirCards = memo(function AirCards({ place, series }: Props): ReactElement | null {
+export function AirCards({ place, series }: Props): ReactElement | null {
   const moment = useAirMoment(series);
 
   if (!moment) return null;
@@ -41,16 +39,14 @@ export const AirCards = memo(function AirCards({ place, series }: Props): ReactE
       {isOutOfDate && <OutOfDate lastHour={moment.hour.time} zone={moment.zone} />}
       <LastLocationNotice />
       <AqiCard verdict={verdict} />
-      <LaterCards subject={placeKey(place)}>
-        <PollutantsCard moment={moment} />
-        <UvCard moment={moment} />
-        {!isOutOfDate && <NextHoursCard moment={moment} />}
-        {!isOutOfDate && <ComingDaysCard moment={moment} />}
-        <AirCredit />
-      </LaterCards>
+      <PollutantsCard moment={moment} />
+      <UvCard moment={moment} />
+      {!isOutOfDate && <NextHoursCard moment={moment} />}
+      {!isOutOfDate && <ComingDaysCard moment={moment} />}
+      <AirCredit />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   // It starts far enough up to lie behind the header and a pull to refresh.

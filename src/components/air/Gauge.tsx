@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { useIsTabOpen } from '@/components/layout/TabPage';
 import { AccessibleGroup } from '@/components/ui/AccessibleGroup';
 import { useEntrance } from '@/components/ui/motion';
 import { Text } from '@/components/ui/Text';
@@ -41,10 +40,10 @@ function bandPath(band: number): string {
 
 function Marker({ aqi }: { aqi: number }): ReactElement {
   const outputRange = [0, gaugePosition(aqi)].map((position) => `${angleAt(position)}deg`);
-  const rotate = useEntrance(450, useIsTabOpen()).interpolate({ inputRange: [0, 1], outputRange });
+  const rotate = useEntrance(450).interpolate({ inputRange: [0, 1], outputRange });
   return (
-    <Animated.View style={[styles.dial, { transform: [{ rotate }] }]}>
-      <View testID="gauge-marker" style={styles.marker} />
+    <Animated.View testID="gauge-marker" style={[styles.dial, { transform: [{ rotate }] }]}>
+      <View style={styles.marker} />
     </Animated.View>
   );
 }
@@ -74,12 +73,7 @@ export function Gauge({ aqi }: { aqi: Measure }): ReactElement {
         </Svg>
       </View>
       {aqi !== null && <Marker aqi={aqi} />}
-      <Text
-        testID="aqi"
-        size={number.length > 3 ? 'title' : 'gauge'}
-        maxFontSizeMultiplier={1}
-        bold
-      >
+      <Text testID="aqi" size={number.length > 3 ? 'title' : 'gauge'} maxScale={1} bold>
         {number}
       </Text>
       <Text size="fixed" color="muted">

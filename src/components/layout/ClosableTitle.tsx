@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { memo, useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { commonStyles } from '@/components/ui/commonStyles';
@@ -10,17 +10,13 @@ import { useLocale } from '@/lib/hooks/useLocale';
 
 export function useClose(): () => void {
   const navigation = useNavigation();
-  return useCallback(() => {
-    // A double tap must not close the screen beneath as well.
+  return () => {
+    // A late call must not close another screen.
     if (navigation.isFocused()) navigation.goBack();
-  }, [navigation]);
+  };
 }
 
-export const ClosableTitle = memo(function ClosableTitle({
-  children,
-}: {
-  children: string;
-}): ReactElement {
+export function ClosableTitle({ children }: { children: string }): ReactElement {
   const { t } = useLocale();
   const { isCramped } = useLayout();
   const close = useClose();
@@ -38,4 +34,4 @@ export const ClosableTitle = memo(function ClosableTitle({
       <IconButton icon="close" filled label={t('common.close')} onPress={close} />
     </View>
   );
-});
+}

@@ -1,63 +1,55 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, PanResponder, Pressable, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonStyles } from '@/components/ui/commonStyles';
-import { useEntrance } from '@/components/ui/motion';
-import { colors, radius, size, space } from '@/constants/theme';
-import { afterPaint } from '@/lib/hooks/useAfterPaint';
+import { ignoreSecondTap } from '@/components/ui/doubleTap';
+import { colors, radius, space } from '@/constants/theme';
 
 import { ClosableTitle, useClose } from './ClosableTitle';
-
-const PULL_TO_CLOSE = 80;
-
-// Less than half a row, so that no row slides out from under an early tap.
-const RISE = 20;
-
-interface Props {
-  title: string;
-  /** Hides the sheet at once, and takes it apart only after the screen beneath is drawn. */
-  isDone?: boolean;
-  children: ReactNode;
-}
+import { useSheetMotion } from './useSheetMotion';
 
 /** A panel over the dimmed screen, as tall as its content. Pulling its title down closes it. */
-export function Sheet({ title, isDone = false, children }: Props): ReactElement {
+export function Sheet({ title, children }: { title: string; children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const close = useClose();
-  const rise = useEntrance(220).interpolate({ inputRange: [0, 1], outputRange: [RISE, 0] });
-  const [pull] = useState(() => new Animated.Value(0));
-  const [{ panHandlers }] = useState(() =>
-    PanResponder.create({
-      onStartShouldSetPanResponder: () => true,
-      onPanResponderMove: (_, { dy }) => pull.setValue(Math.max(0, dy)),
-      onPanResponderRelease: (_, { dy }) => (dy > PULL_TO_CLOSE ? close() : pull.setValue(0)),
-      onPanResponderTerminate: () => pull.setValue(0),
-    }),
-  );
-  useEffect(() => (isDone ? afterPaint(close) : undefined), [isDone, close]);
-
+  const { shown, pulled, panHandlers } = useSheetMotion();
+  const slide = shown.interpolate({ inputRange: [0, 1], outputRange: [height, 0] });
   const placement = {
     paddingBottom: insets.bottom,
-    transform: [{ translateY: Animated.add(rise, pull) }],
+    transform: [{ translateY: Animated.add(slide, pulled) }],
   };
 
   return (
-    <View
-      aria-hidden={isDone}
-      style={[
-        styles.scrim,
-        isDone && [styles.hidden, commonStyles.asleep],
-        { paddingTop: insets.top + size.touch },
-      ]}
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the panel's own room for the home bar.
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.screen, { paddingTop: insets.top + space.xl }]}
     >
-      {/* Screen readers and keyboards have the close button. */}
-      <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: shown }]}>
+        {/* Screen readers and keyboards have the close button. */}
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={ignoreSecondTap(close)}
+          style={commonStyles.fill}
+        />
+      </Animated.View>
       <Animated.View
         role="dialog"
         aria-modal
         aria-label={title}
         onAccessibilityEscape={close}
+        testID="sheet"
         style={[commonStyles.column, styles.panel, placement]}
       >
         <View {...panHandlers} style={styles.top}>
@@ -66,19 +58,20 @@ export function Sheet({ title, isDone = false, children }: Props): ReactElement 
         </View>
         {children}
       </Animated.View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.scrim },
-  hidden: { opacity: 0 },
+  screen: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  scrim: { backgroundColor: colors.scrim },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.ground,
-    boxShadow: `0 -1px 0 ${colors.glassEdge}`,
+    borderTopWidth: 1,
+    borderColor: colors.glassEdge,
   },
   top: { paddingHorizontal: space.edge, paddingVertical: space.sm },
   grabber: {

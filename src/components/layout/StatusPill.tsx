@@ -9,7 +9,7 @@ import { colors, radius } from '@/constants/theme';
 import { useToday } from '@/lib/hooks/useClock';
 import { useLocale } from '@/lib/hooks/useLocale';
 import type { SavedQuery } from '@/lib/hooks/useSavedQuery';
-import { localDate, localTime, type Zone } from '@/lib/zone';
+import type { Zone } from '@/lib/zone';
 
 import { Pill } from './Pill';
 
@@ -29,9 +29,7 @@ export function StatusPill({
   const { textScale } = useLayout();
   const today = useToday(zone);
 
-  const stamp = (at: number): string =>
-    localDate(at, zone) === today ? localTime(at, zone) : format.dayAndTime(at, zone);
-  const time = data && stamp(data.fetchedAt);
+  const time = data && format.stamp(data.fetchedAt, zone, today);
   const offline = time ? t('status.offlineSince', { time }) : t('status.offline');
   const online = time ? t('status.updated', { time }) : t('common.loading');
 

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -20,11 +20,7 @@ interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
   isOpen: boolean;
 }
 
-const Tab = memo(function Tab({
-  tab: { route, title, icon },
-  isOpen,
-  navigation,
-}: TabProps): ReactElement {
+function Tab({ tab: { route, title, icon }, isOpen, navigation }: TabProps): ReactElement {
   const { t } = useLocale();
   const color = isOpen ? 'accent' : 'muted';
   return (
@@ -41,7 +37,7 @@ const Tab = memo(function Tab({
       </Text>
     </Touchable>
   );
-});
+}
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const openRoute = state.routes[state.index]?.name;

@@ -1,56 +1,77 @@
-import { useQuery } from '@tanstack/react-query';
-import { startTransition, useDeferredValue, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { useDebouncedCallback } from 'use-debounce';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DragList, { type DragListRenderItemInfo } from 'react-native-draglist';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useAfterPaint } from '@/lib/hooks/useAfterPaint';
+import { Icon } from '@/components/ui/Icon';
+import { ListCell } from '@/components/ui/ListCell';
+import { colors, size } from '@/constants/theme';
+import type { Favourite } from '@/lib/places/types';
 
-import { listStyles, StillList, type ListProps } from './StillList';
+import { reorder } from './reorder';
 
-const SETTLE_TIME = 300;
+interface Props {
+  /** Scrolls with the rows. */
+  header: ReactElement;
+  favourites: Favourite[];
+  renderRow: (favourite: Favourite) => ReactElement;
+}
 
-/** The gesture libraries are heavy, so a list that only answers taps serves until they load. */
-export function FavouriteList(props: ListProps): ReactElement {
-  const isPainted = useAfterPaint();
-  const { data } = useQuery({
-    queryKey: ['gestures'],
-    queryFn: () => import('./GestureList'),
-    staleTime: 'static',
-    enabled: isPainted,
-  });
-  const loaded = useDeferredValue(isPainted ? data : undefined);
-
-  // Replacing the list under a finger would lose the tap or stop the scroll.
-  const [isInUse, setInUse] = useState(false);
-  const [gestures, setGestures] = useState(loaded);
-  if (loaded && !gestures && !isInUse) setGestures(loaded);
-
-  const scrolledTo = useRef(0);
-  const release = useDebouncedCallback(() => startTransition(() => setInUse(false)), SETTLE_TIME);
-
-  function hold(): void {
-    release.cancel();
-    setInUse(true);
-  }
-
-  function onScroll(offset: number): void {
-    scrolledTo.current = offset;
-    hold();
-    release();
-  }
-
-  if (gestures && props.favourites.length > 0)
-    return <gestures.GestureList {...props} startAt={scrolledTo} />;
-  return (
-    <View
-      style={listStyles.fitted}
-      onTouchStart={hold}
-      onPointerDown={hold}
-      onTouchEnd={release}
-      onTouchCancel={release}
-      onPointerUp={release}
+/** Dragging a row's grip reorders the list. */
+export function FavouriteList({ header, favourites, renderRow }: Props): ReactElement {
+  const renderItem = ({
+    item,
+    index,
+    isActive,
+    onDragStart,
+    onDragEnd,
+  }: DragListRenderItemInfo<Favourite>): ReactElement => (
+    <ListCell
+      isFirst={index === 0}
+      isLast={index === favourites.length - 1}
+      style={[styles.row, isActive && styles.lifted]}
     >
-      <StillList {...props} onScroll={onScroll} />
-    </View>
+      {/* Screen readers and keyboards have the Edit buttons. */}
+      <View
+        aria-hidden
+        testID="grip"
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={() => {
+          onDragStart();
+          // Keeps Android's scroll view from taking the touch.
+          return true;
+        }}
+        onResponderRelease={onDragEnd}
+        onTouchCancel={onDragEnd}
+        style={styles.grip}
+      >
+        <Icon name="reorder-two-outline" size={20} color="muted" />
+      </View>
+      {renderRow(item)}
+    </ListCell>
+  );
+
+  return (
+    <GestureHandlerRootView style={styles.fitted}>
+      <DragList
+        data={favourites}
+        keyExtractor={({ id }) => id}
+        renderItem={renderItem}
+        onReordered={(from, to) => favourites[from] && reorder(favourites[from].id, to)}
+        ListHeaderComponent={header}
+        containerStyle={styles.fitted}
+        contentContainerStyle={styles.content}
+      />
+    </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({
+  /** As tall as the rows, until the sheet has no more room. */
+  fitted: { flexShrink: 1 },
+  // A row dragged past the end must not lengthen the list.
+  content: { overflow: 'hidden' },
+  row: { flexDirection: 'row', overflow: 'hidden' },
+  lifted: { backgroundColor: colors.raised },
+  grip: { width: size.touch, alignItems: 'center', justifyContent: 'center' },
+});

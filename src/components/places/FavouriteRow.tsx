@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spoken } from '@/components/ui/AccessibleGroup';
@@ -23,15 +23,11 @@ import { useTapNotSwipe } from './useTapNotSwipe';
 interface Props {
   favourite: Favourite;
   isActive: boolean;
-  onSwitch: (id: string) => void;
+  onPress: (id: string) => void;
 }
 
-export const FavouriteRow = memo(function FavouriteRow({
-  favourite,
-  isActive,
-  onSwitch,
-}: Props): ReactElement {
-  const tap = useTapNotSwipe(() => onSwitch(favourite.id));
+export function FavouriteRow({ favourite, isActive, onPress }: Props): ReactElement {
+  const tap = useTapNotSwipe(() => onPress(favourite.id));
   const locale = useLocale();
   const { t, format } = locale;
   const forecast = useSavedForecast(favourite);
@@ -59,7 +55,7 @@ export const FavouriteRow = memo(function FavouriteRow({
       )}
     </Touchable>
   );
-});
+}
 
 interface EditableProps {
   favourite: Favourite;

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useThrottledCallback } from 'use-debounce';
 
+import { LocationProblemNotice } from '@/components/location/locationNotices';
+import { PickPlaceButton } from '@/components/location/placeButtons';
 import { Button } from '@/components/ui/Button';
 import { space } from '@/constants/theme';
+import { useRenewOldForecasts } from '@/lib/hooks/useForecast';
 import { useLocale } from '@/lib/hooks/useLocale';
 import { useLocationRequest } from '@/lib/hooks/useLocation';
 import { CURRENT } from '@/lib/places/favourites';
@@ -17,32 +19,44 @@ import { FavouriteList } from './FavouriteList';
 import { EditableFavouriteRow, FavouriteRow } from './FavouriteRow';
 import { FavouritesCaption } from './FavouritesCaption';
 import { LimitNotice } from './LimitNotice';
-import { LocationProblemNotice } from './locationNotices';
-import { PickPlaceButton } from './placeButtons';
+import { SwipeToDelete } from './SwipeToDelete';
 
 interface Props {
   activeId: string;
   onSwitch: (id: string) => void;
 }
 
-const DOUBLE_TAP_TIME = 400;
-
-export const Locations = memo(function Locations({ activeId, onSwitch }: Props): ReactElement {
+export function Locations({ activeId, onSwitch }: Props): ReactElement {
   const { t } = useLocale();
   const favourites = usePlaces((places) => places.favourites);
-  // Held here, because the list rebuilds its header when the gestures arrive.
   const location = useLocationRequest();
   const [wasRefused, setRefused] = useState(false);
   const [isEditing, setEditing] = useState(false);
-  // The second half of a double tap would land on the row that has moved under the finger.
-  const deleteOnce = useThrottledCallback(deleteFavourite, DOUBLE_TAP_TIME, { trailing: false });
+  const [swipedId, setSwipedId] = useState<string>();
+  useRenewOldForecasts(favourites);
+
+  function toggleEditing(): void {
+    setSwipedId(undefined);
+    setEditing(!isEditing);
+  }
+
+  function remove(id: string): void {
+    setSwipedId(undefined);
+    deleteFavourite(id);
+  }
 
   function renderRow(favourite: Favourite): ReactElement {
-    const row = { favourite, isActive: favourite.id === activeId };
-    return isEditing ? (
-      <EditableFavouriteRow {...row} onDelete={deleteOnce} />
-    ) : (
-      <FavouriteRow {...row} onSwitch={onSwitch} />
+    const { id } = favourite;
+    const row = { favourite, isActive: id === activeId };
+    if (isEditing) return <EditableFavouriteRow {...row} onDelete={remove} />;
+    return (
+      <SwipeToDelete
+        isOpen={id === swipedId}
+        onOpenChange={(isOpen) => setSwipedId(isOpen ? id : undefined)}
+        onDelete={() => remove(id)}
+      >
+        <FavouriteRow {...row} onPress={swipedId ? () => setSwipedId(undefined) : onSwitch} />
+      </SwipeToDelete>
     );
   }
 
@@ -52,7 +66,7 @@ export const Locations = memo(function Locations({ activeId, onSwitch }: Props):
         favourites={favourites}
         renderRow={renderRow}
         header={
-          <>
+          <View style={styles.header}>
             <View style={styles.current}>
               <CurrentLocationRow
                 location={location}
@@ -70,9 +84,9 @@ export const Locations = memo(function Locations({ activeId, onSwitch }: Props):
             <FavouritesCaption
               count={favourites.length}
               isEditing={isEditing}
-              onToggleEditing={() => setEditing(!isEditing)}
+              onToggleEditing={toggleEditing}
             />
-          </>
+          </View>
         }
       />
       <View style={styles.footer}>
@@ -85,9 +99,10 @@ export const Locations = memo(function Locations({ activeId, onSwitch }: Props):
       </View>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.edge },
   current: { gap: space.gap },
   footer: { padding: space.edge },
 });

@@ -1,9 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { useLocale } from '@/lib/hooks/useLocale';
-import { useMatches } from '@/lib/hooks/useMatches';
 import { townFilter, placeOfTown, REGION_CODES, TOWNS, townsOf } from '@/lib/places/towns';
 import type { BundledTown, Place } from '@/lib/places/types';
 
@@ -12,7 +11,7 @@ import { PlaceOption } from './PlaceOption';
 type OnPick = (place: Place) => void;
 
 /** A town that still matches after another letter is not drawn again. */
-const TownOption = memo(function TownOption({
+function TownOption({
   town,
   ...rest
 }: {
@@ -21,17 +20,11 @@ const TownOption = memo(function TownOption({
   onPick: OnPick;
 }): ReactElement {
   return <PlaceOption place={placeOfTown(town)} {...rest} />;
-});
+}
 
-export const TownList = memo(function TownList({
-  query,
-  onPick,
-}: {
-  query: string;
-  onPick: OnPick;
-}): ReactElement {
+export function TownList({ query, onPick }: { query: string; onPick: OnPick }): ReactElement {
   const { t, language } = useLocale();
-  const matches = useMatches(townFilter, TOWNS, query);
+  const matches = townFilter.matches(TOWNS, query);
   const groups = matches
     ? [{ items: matches }]
     : REGION_CODES.map((region) => ({
@@ -50,4 +43,4 @@ export const TownList = memo(function TownList({
       }
     />
   );
-});
+}

@@ -2,22 +2,28 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SceneScreen } from '@/components/layout/SceneScreen';
+import { PlaceChoice } from '@/components/location/PlaceChoice';
 import { Scene } from '@/components/scene/Scene';
-import { LanguageSection } from '@/components/settings/LanguageSection';
+import { LanguageSection, LanguageSwitch } from '@/components/settings/LanguageSection';
+import { Button } from '@/components/ui/Button';
 import { commonStyles } from '@/components/ui/commonStyles';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/lib/hooks/useLocale';
+import { usePlaces } from '@/lib/stores/places';
+import { activatePlace } from '@/lib/stores/settings';
 
-import { PlaceChoice } from './PlaceChoice';
-
-const HEIGHT_FOR_THE_LOGO = 760;
+const TALL_PHONE = 800;
 
 export function Welcome(): ReactElement {
-  // On a short phone, the logo would push "Pick a place" out of sight.
-  const isTall = useWindowDimensions().height >= HEIGHT_FOR_THE_LOGO;
+  // On a shorter one, the logo and the list would push "Pick a place" out of sight.
+  const isTall = useWindowDimensions().height >= TALL_PHONE;
   const { t } = useLocale();
+  // There is one only when the settings were lost.
+  const favourite = usePlaces((places) => places.favourites[0]);
+  const Languages = isTall ? LanguageSection : LanguageSwitch;
+
   return (
     <SceneScreen>
       <Scene sky="dawn">
@@ -32,13 +38,19 @@ export function Welcome(): ReactElement {
         </View>
       </Scene>
       <View style={[commonStyles.stack, styles.step]}>
-        <LanguageSection caption={t('welcome.chooseLanguage')} />
+        <Languages caption={t('welcome.chooseLanguage')} />
       </View>
       <View style={[commonStyles.stack, styles.step]}>
-        <PlaceChoice />
-        <Text size="small" color="muted" centered>
-          {t('location.purpose')}
-        </Text>
+        {favourite ? (
+          <Button
+            primary
+            icon="checkmark"
+            label={t('welcome.continue')}
+            onPress={() => activatePlace(favourite.id)}
+          />
+        ) : (
+          <PlaceChoice />
+        )}
       </View>
     </SceneScreen>
   );
@@ -46,6 +58,6 @@ export function Welcome(): ReactElement {
 
 const styles = StyleSheet.create({
   brand: { alignItems: 'center', alignSelf: 'stretch', gap: space.xs, paddingBottom: space.xl },
-  airy: { paddingTop: 2 * space.xl },
-  step: { paddingTop: space.lg },
+  airy: { paddingTop: space.xl },
+  step: { paddingTop: space.gap },
 });

@@ -1,11 +1,10 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { usePullToRefresh } from '@/components/layout/usePullToRefresh';
 import { CreditLink } from '@/components/ui/CreditLink';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { useLocale } from '@/lib/hooks/useLocale';
-import { useMatches } from '@/lib/hooks/useMatches';
 import { inListOrder, isPinned, rateFilter } from '@/lib/rates/list';
 import type { Rate } from '@/lib/rates/types';
 
@@ -17,11 +16,11 @@ interface Props {
   onRefresh: () => Promise<unknown>;
 }
 
-export const RateList = memo(function RateList({ rows, query, onRefresh }: Props): ReactElement {
+export function RateList({ rows, query, onRefresh }: Props): ReactElement {
   const { t } = useLocale();
   const refreshControl = usePullToRefresh(onRefresh);
-  const rates = useMemo(() => inListOrder(rows), [rows]);
-  const matches = useMatches(rateFilter, rates, query);
+  const rates = inListOrder(rows);
+  const matches = rateFilter.matches(rates, query);
   const groups = matches
     ? [{ items: matches }]
     : [
@@ -42,4 +41,4 @@ export const RateList = memo(function RateList({ rows, query, onRefresh }: Props
       ListFooterComponent={<CreditLink source="bank" />}
     />
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AccessibleGroup } from '@/components/ui/AccessibleGroup';
@@ -19,7 +19,7 @@ const CHANGE_COLORS: Record<Direction, ColorName> = {
   unknown: 'muted',
 };
 
-export const RateRow = memo(function RateRow({ rate }: { rate: Rate }): ReactElement {
+export function RateRow({ rate }: { rate: Rate }): ReactElement {
   const { t, format, language } = useLocale();
   const { isCramped } = useLayout();
   const units = `${rate.nominal} ${rate.code}`;
@@ -39,7 +39,7 @@ export const RateRow = memo(function RateRow({ rate }: { rate: Rate }): ReactEle
       {!isCramped && (
         <View aria-hidden style={styles.flag}>
           {flag ? (
-            <Text size="heading" maxFontSizeMultiplier={1}>
+            <Text size="heading" maxScale={1}>
               {flag}
             </Text>
           ) : (
@@ -68,7 +68,7 @@ export const RateRow = memo(function RateRow({ rate }: { rate: Rate }): ReactEle
       </View>
     </AccessibleGroup>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.edge },

@@ -1,4 +1,4 @@
-import { memo, useId, type ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import type { SkyPalette } from '@/constants/skies';
@@ -15,12 +15,7 @@ interface Props {
   isSkyBare: boolean;
 }
 
-export const Picture = memo(function Picture({
-  palette,
-  width,
-  isAbroad,
-  isSkyBare,
-}: Props): ReactElement {
+export function Picture({ palette, width, isAbroad, isSkyBare }: Props): ReactElement {
   const sky = useId();
   const shadow = useId();
   return (
@@ -50,4 +45,4 @@ export const Picture = memo(function Picture({
       <Rect y={346} width={WIDTH} height={75} fill={`url(#${shadow})`} />
     </Svg>
   );
-});
+}

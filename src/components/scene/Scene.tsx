@@ -5,7 +5,6 @@ import { FadeIn } from '@/components/ui/motion';
 import { useLayout } from '@/components/ui/useLayout';
 import { skies } from '@/constants/skies';
 import { space } from '@/constants/theme';
-import { useFrameLate } from '@/lib/hooks/useAfterPaint';
 import type { Sky } from '@/lib/weather/sky';
 
 import { Picture } from './Picture';
@@ -25,17 +24,20 @@ const TEXT_FLOOR = 250;
 export function Scene({ sky, isAbroad = false, children }: Props): ReactElement {
   const { width, isCramped } = useLayout();
   const zoom = width / WIDTH;
-  // A new place's temperature need not wait for its picture.
-  const drawnSky = useFrameLate(sky);
-  const palette = skies[drawnSky];
-  // Only a change of sky fades: at launch the frames are needed for the forecast.
+  const palette = skies[sky];
+  // Only a change of sky fades: a new screen appears whole.
   const [firstSky, setFirstSky] = useState<Sky | null>(sky);
-  if (firstSky && firstSky !== drawnSky) setFirstSky(null);
+  if (firstSky && firstSky !== sky) setFirstSky(null);
   const bottom = Math.round((GROUND - HEIGHT) * zoom) - space.xs;
 
   return (
     <View style={{ paddingBottom: Math.round((GROUND - TEXT_FLOOR) * zoom) - space.xs }}>
-      <FadeIn cue={!firstSky && drawnSky} aria-hidden style={[styles.backdrop, { bottom }]}>
+      <FadeIn
+        trigger={!firstSky && sky}
+        testID="sky"
+        aria-hidden
+        style={[styles.backdrop, { bottom }]}
+      >
         <View style={[styles.zenith, { backgroundColor: palette.sky[0] }]} />
         {/* Enlarged text would run into the sun and the clouds. */}
         <Picture palette={palette} width={width} isAbroad={isAbroad} isSkyBare={isCramped} />

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { spoken } from '@/components/ui/AccessibleGroup';
@@ -15,7 +15,7 @@ import { CREDIT_LINKS, type Credited } from '@/lib/sources/credits';
 
 const SOURCES = Object.keys(CREDIT_LINKS) as Credited[];
 
-export const AboutSections = memo(function AboutSections(): ReactElement {
+export function AboutSections(): ReactElement {
   const { t } = useLocale();
   return (
     <>
@@ -39,7 +39,7 @@ export const AboutSections = memo(function AboutSections(): ReactElement {
       </Section>
     </>
   );
-});
+}
 
 function SourceRow({ source }: { source: Credited }): ReactElement {
   const { t } = useLocale();

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { commonStyles } from '@/components/ui/commonStyles';
 import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
+import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { TRANSLATIONS } from '@/lib/i18n/translations';
@@ -38,5 +39,19 @@ export function LanguageSection({ caption }: { caption: string }): ReactElement 
         );
       })}
     </Section>
+  );
+}
+
+/** The same choice on one line. */
+export function LanguageSwitch({ caption }: { caption: string }): ReactElement {
+  return (
+    <Segmented
+      role="radio"
+      label={caption}
+      options={LANGUAGES}
+      labelOf={(language) => TRANSLATIONS[language].languageName}
+      chosen={useSettings((settings) => settings.language)}
+      onChoose={(language) => changeSettings({ language })}
+    />
   );
 }

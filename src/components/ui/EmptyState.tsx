@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
 
@@ -11,16 +11,21 @@ interface Props {
   icon: IconName;
   title: string;
   text: string;
-  /** The buttons that lead on. */
+  /** Buttons, shown under the text. */
   children?: ReactNode;
 }
 
 /** Stands in the place of content that is not there. */
 export function EmptyState({ icon, title, text, children }: Props): ReactElement {
   const { isCramped } = useLayout();
+  // Phones do not announce a status by its role, as browsers do.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   return (
     <View style={styles.message}>
-      <View role="status" aria-live="polite" style={styles.words}>
+      <View role="status" style={styles.words}>
         <Icon name={icon} size={44} color="accent" />
         <Text size="heading" bold centered style={!isCramped && styles.title}>
           {title}

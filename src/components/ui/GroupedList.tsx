@@ -2,9 +2,10 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 
-import { colors, radius, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 
 import { commonStyles } from './commonStyles';
+import { ListCell } from './ListCell';
 import { Caption } from './Section';
 
 interface Group<T> {
@@ -18,7 +19,7 @@ type Cell<T> = { key: string } & (
 
 interface Props<T> extends Pick<
   FlashListProps<T>,
-  'ListEmptyComponent' | 'ListFooterComponent' | 'refreshControl'
+  'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'refreshControl'
 > {
   groups: Group<T>[];
   keyOf: (item: T) => string;
@@ -69,10 +70,9 @@ export function GroupedList<T>({
         <Caption>{cell.caption}</Caption>
       </View>
     ) : (
-      <View style={[styles.cell, cell.isFirst && styles.first, cell.isLast && styles.last]}>
-        {!cell.isFirst && <View style={commonStyles.divider} />}
+      <ListCell isFirst={cell.isFirst} isLast={cell.isLast} style={cell.isLast && styles.last}>
         {renderRow(cell.item)}
-      </View>
+      </ListCell>
     );
 
   return (
@@ -93,18 +93,5 @@ export function GroupedList<T>({
 }
 
 const styles = StyleSheet.create({
-  cell: {
-    marginHorizontal: space.edge,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: {
-    marginBottom: space.gap,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
+  last: { marginBottom: space.gap },
 });

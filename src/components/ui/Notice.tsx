@@ -10,15 +10,15 @@ import { useLayout } from './useLayout';
 
 interface Props {
   text: string;
-  /** For a lasting state. A note without one answers an action, and is announced. */
+  /** For a lasting state. A notice without one answers an action, and is announced. */
   title?: string;
   icon?: IconName;
   color?: ColorName;
-  /** The buttons that lead on. */
+  /** Buttons, shown under the text. */
   children?: ReactNode;
 }
 
-/** A remark beside the content: a refusal, a warning or a confirmation. */
+/** A message beside the content: a refusal, a warning or a confirmation. */
 export function Notice({
   text,
   title,

@@ -1,13 +1,14 @@
-import { memo, startTransition, useState, type ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, radius, size, space } from '@/constants/theme';
-import { browserTextScale, fonts, typeScale } from '@/constants/typography';
+import { fonts, typeScale } from '@/constants/typography';
 import { useLocale } from '@/lib/hooks/useLocale';
 
 import { commonStyles } from './commonStyles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useLayout } from './useLayout';
 
 interface Props {
   label: string;
@@ -18,8 +19,9 @@ interface Props {
 // The placeholder cannot wrap, so it must fit a small phone's line.
 const MAX_SCALE = 1.7;
 
-export const SearchField = memo(function SearchField({ label, onChange }: Props): ReactElement {
+export function SearchField({ label, onChange }: Props): ReactElement {
   const { t } = useLocale();
+  const { textScale } = useLayout();
   const [isFocused, setFocused] = useState(false);
   const [value, setValue] = useState('');
 
@@ -46,8 +48,8 @@ export const SearchField = memo(function SearchField({ label, onChange }: Props)
         keyboardAppearance="dark"
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}
-        maxFontSizeMultiplier={MAX_SCALE}
-        style={styles.input}
+        allowFontScaling={false}
+        style={[styles.input, { fontSize: typeScale.body.size * Math.min(textScale, MAX_SCALE) }]}
       />
       {value !== '' && (
         <IconButton
@@ -59,7 +61,7 @@ export const SearchField = memo(function SearchField({ label, onChange }: Props)
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   field: {
@@ -75,7 +77,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: size.touch,
     fontFamily: fonts.regular,
-    fontSize: typeScale.body.size * Math.min(browserTextScale, MAX_SCALE),
     color: colors.text,
     // The field's own border shows the focus.
     outlineStyle: 'solid',

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
 import { colors, type ColorName } from '@/constants/theme';
-import { browserTextScale, fonts, typeScale, type TypeSize } from '@/constants/typography';
+import { fonts, typeScale, type TypeSize } from '@/constants/typography';
+
+import { useLayout } from './useLayout';
 
 interface Props extends TextProps {
   size?: TypeSize;
@@ -11,6 +13,8 @@ interface Props extends TextProps {
   centered?: boolean;
   /** Digits of one width, for columns. */
   tabular?: boolean;
+  /** Limits growth under large-text settings, in a slot that cannot grow. */
+  maxScale?: number;
 }
 
 export function Text({
@@ -19,14 +23,19 @@ export function Text({
   bold,
   centered,
   tabular,
+  maxScale,
   style,
   ...rest
 }: Props): ReactElement {
+  const type = typeScale[size];
+  const scale = Math.min(useLayout().textScale, maxScale ?? type.maxScale);
   return (
     <NativeText
-      maxFontSizeMultiplier={typeScale[size].maxScale}
+      // Scaled here: Android's `maxFontSizeMultiplier` caps the size but not the line's height.
+      allowFontScaling={false}
       style={[
         sizes[size],
+        scale > 1 && { fontSize: type.size * scale, lineHeight: type.line * scale },
         inks[color],
         bold ? styles.bold : styles.regular,
         centered && styles.centered,
@@ -49,10 +58,12 @@ function stylePerToken<T>(
 
 const inks = stylePerToken(colors, (color) => ({ color }));
 
-const sizes = stylePerToken(typeScale, ({ size, line, maxScale }) => {
-  const scale = Math.min(browserTextScale, maxScale);
-  return { fontSize: size * scale, lineHeight: line * scale, flexShrink: 1, minWidth: 0 };
-});
+const sizes = stylePerToken(typeScale, ({ size, line }) => ({
+  fontSize: size,
+  lineHeight: line,
+  flexShrink: 1,
+  minWidth: 0,
+}));
 
 const styles = StyleSheet.create({
   regular: { fontFamily: fonts.regular },

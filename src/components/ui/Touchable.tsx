@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   View,
@@ -11,6 +12,8 @@ import {
 
 import { size } from '@/constants/theme';
 
+import { ignoreSecondTap } from './doubleTap';
+
 interface Props extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. */
   label: string;
@@ -19,28 +22,38 @@ interface Props extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: named, large enough for a thumb, and dimmed while pressed. */
-export function Touchable({ label, role = 'button', style, ...rest }: Props): ReactElement {
+export function Touchable({
+  label,
+  role = 'button',
+  style,
+  onPress,
+  ...rest
+}: Props): ReactElement {
   return (
     <Pressable
-      role={role}
+      // VoiceOver does not announce a tab as a control.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
+      onPress={ignoreSecondTap(onPress)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...rest}
     />
   );
 }
 
-/** A control full of figures. They are spoken as one picture, with the words that they leave out. */
+/** A control whose texts and icons a screen reader skips, to say `label` in their place. */
 export function TouchableGroup({
   label,
   style,
   children,
   testID,
+  onPress,
   ...rest
 }: Props & { children: ReactNode }): ReactElement {
   return (
     <Pressable
       role="button"
+      onPress={ignoreSecondTap(onPress)}
       style={({ pressed }) => [styles.frame, pressed && styles.pressed]}
       {...rest}
     >

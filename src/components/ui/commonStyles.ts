@@ -1,4 +1,4 @@
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, radius, size, space } from '@/constants/theme';
 
@@ -39,6 +39,4 @@ export const commonStyles = StyleSheet.create({
   divider: { height: 1, marginHorizontal: space.card, backgroundColor: colors.hairline },
   /** A line across a card's content, above this block. */
   ruled: { paddingTop: space.gap, borderTopWidth: 1, borderTopColor: colors.hairline },
-  /** A browser skips the content but, unlike with `display: none`, keeps its layout for a return. */
-  asleep: Platform.select<object>({ web: { contentVisibility: 'hidden' }, default: {} }),
 });

@@ -1,37 +1,55 @@
 import { useLayoutEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, Animated, Easing, Platform, type ViewProps } from 'react-native';
+import { AccessibilityInfo, Animated, Easing, type ViewProps } from 'react-native';
+
+import { HAS_NATIVE_DRIVER } from './nativeDriver';
+
+const SHORT = 200;
+
+let isMotionReduced = false;
+
+function setMotionReduced(isReduced: boolean): void {
+  isMotionReduced = isReduced;
+}
+
+void AccessibilityInfo.isReduceMotionEnabled().then(setMotionReduced);
+AccessibilityInfo.addEventListener('reduceMotionChanged', setMotionReduced);
+
+/** Every motion goes through here, so that all of them obey the reduce-motion setting. */
+export function easeTo(
+  value: Animated.Value,
+  toValue: number,
+  duration: number = SHORT,
+): Animated.CompositeAnimation {
+  return Animated.timing(value, {
+    toValue,
+    duration: isMotionReduced ? 0 : duration,
+    easing: Easing.out(Easing.cubic),
+    useNativeDriver: HAS_NATIVE_DRIVER,
+  });
+}
 
 /** Each new value plays the motion, except `false`. */
-type Cue = string | boolean;
+type Trigger = string | boolean;
 
-/** Goes from 0 to 1 on cue; at once under the reduce-motion setting. */
-export function useEntrance(duration: number, cue: Cue = true): Animated.Value {
-  const [progress] = useState(() => new Animated.Value(cue ? 0 : 1));
+/** Goes from 0 to 1 when the component mounts, and again at each new trigger. */
+export function useEntrance(duration: number, trigger: Trigger = true): Animated.Value {
+  const [progress] = useState(() => new Animated.Value(trigger ? 0 : 1));
 
   useLayoutEffect(() => {
-    if (!cue) return undefined;
-    let isCancelled = false;
+    if (!trigger) return;
     progress.setValue(0);
-    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
-      // A phone throws when asked to move a view that has gone.
-      if (isCancelled) return;
-      Animated.timing(progress, {
-        toValue: 1,
-        duration: isReduced ? 0 : duration,
-        easing: Easing.out(Easing.cubic),
-        useNativeDriver: Platform.OS !== 'web',
-      }).start();
-    });
-    return () => {
-      isCancelled = true;
-    };
-  }, [progress, duration, cue]);
+    easeTo(progress, 1, duration).start();
+  }, [progress, duration, trigger]);
 
   return progress;
 }
 
-export function FadeIn({ cue, style, ...rest }: ViewProps & { cue?: Cue }): ReactElement {
-  const opacity = useEntrance(200, cue).interpolate({
+export function FadeIn({
+  trigger,
+  style,
+  ...rest
+}: ViewProps & { trigger?: Trigger }): ReactElement {
+  const opacity = useEntrance(SHORT, trigger).interpolate({
     inputRange: [0, 1],
     outputRange: [0.4, 1],
   });

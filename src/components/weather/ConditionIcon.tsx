@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { colors } from '@/constants/theme';
@@ -63,11 +63,7 @@ const LAYERS: Record<ConditionFamily, (orb: Layer) => Layer[]> = {
   unknown: () => [{ d: 'M12 16h8', color: colors.muted }],
 };
 
-export const ConditionIcon = memo(function ConditionIcon({
-  code,
-  isDay,
-  size = 28,
-}: Props): ReactElement {
+export function ConditionIcon({ code, isDay, size = 28 }: Props): ReactElement {
   const layers = LAYERS[conditionOf(code).family](isDay === false ? MOON : SUN);
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 32 32">
@@ -84,4 +80,4 @@ export const ConditionIcon = memo(function ConditionIcon({
       ))}
     </Svg>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spoken } from '@/components/ui/AccessibleGroup';
@@ -28,12 +28,7 @@ interface FiguresProps extends Pick<Props, 'day' | 'scale'> {
   mayRain: boolean;
 }
 
-const DayFigures = memo(function DayFigures({
-  name,
-  day,
-  scale,
-  mayRain,
-}: FiguresProps): ReactElement {
+function DayFigures({ name, day, scale, mayRain }: FiguresProps): ReactElement {
   const { format } = useLocale();
   const { textScale } = useLayout();
   const figure = { minWidth: 36 * textScale };
@@ -65,7 +60,7 @@ const DayFigures = memo(function DayFigures({
       </View>
     </>
   );
-});
+}
 
 export function DayRow({ forecast, day, isToday, scale }: Props): ReactElement {
   const locale = useLocale();

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AccessibleGroup } from '@/components/ui/AccessibleGroup';
@@ -26,13 +26,7 @@ interface Props {
   lift: number;
 }
 
-export const HourCell = memo(function HourCell({
-  hour,
-  title,
-  isNow,
-  width,
-  lift,
-}: Props): ReactElement {
+export function HourCell({ hour, title, isNow, width, lift }: Props): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
   const rain = chanceOfRain(locale, hour.rainChance);
@@ -68,7 +62,7 @@ export const HourCell = memo(function HourCell({
       </Text>
     </AccessibleGroup>
   );
-});
+}
 
 const styles = StyleSheet.create({
   cell: { alignItems: 'center' },

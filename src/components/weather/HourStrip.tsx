@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLayout } from '@/components/ui/useLayout';
 import { space } from '@/constants/theme';
-import { useAfterPaint } from '@/lib/hooks/useAfterPaint';
 import { useLocale } from '@/lib/hooks/useLocale';
 import { rangeOf, shareOf, type Measure } from '@/lib/numbers';
 import type { WeatherHour } from '@/lib/weather/types';
@@ -43,15 +42,11 @@ export function HourStrip({
   children,
 }: Props): ReactElement {
   const { t } = useLocale();
-  const { width, textScale } = useLayout();
+  const { textScale } = useLayout();
   const strip = useRef<ScrollView>(null);
-  const isPainted = useAfterPaint();
 
   const cellWidth = Math.round(CELL_WIDTH * textScale);
   const lifts = liftsOf(hours);
-  // The hours out of view wait for the second frame.
-  const [from, to] = isPainted ? [0, hours.length] : [openAt, openAt + width / cellWidth];
-  const roomForAll = { width: hours.length * cellWidth, paddingLeft: from * cellWidth };
 
   return (
     <ScrollView
@@ -64,10 +59,9 @@ export function HourStrip({
       }
       contentContainerStyle={styles.content}
     >
-      <View style={[styles.cells, roomForAll]}>
+      <View style={styles.cells}>
         <TemperatureCurve lifts={lifts} cellWidth={cellWidth} />
         {hours.map((hour, cell) => {
-          if (cell < from || cell >= to) return null;
           const isNow = startsNow && cell === 0;
           const title = isNow ? t('common.now') : localTime(hour.time, zone);
           return (

@@ -1,14 +1,12 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { OutOfDate } from '@/components/layout/dataStates';
-import { LaterCards } from '@/components/layout/LaterCards';
-import { LastLocationNotice } from '@/components/places/locationNotices';
+import { LastLocationNotice } from '@/components/location/locationNotices';
 import { commonStyles } from '@/components/ui/commonStyles';
 import { CreditLink } from '@/components/ui/CreditLink';
 import { useClock } from '@/lib/hooks/useClock';
 import { useLocale } from '@/lib/hooks/useLocale';
-import { placeKey } from '@/lib/places/coordinates';
 import type { Place } from '@/lib/places/types';
 import { dayOn, hourAt, lastStoredHour, weatherAt } from '@/lib/weather/outlook';
 import type { Forecast } from '@/lib/weather/types';
@@ -26,10 +24,7 @@ interface Props {
   forecast: Forecast;
 }
 
-export const WeatherCards = memo(function WeatherCards({
-  place,
-  forecast,
-}: Props): ReactElement | null {
+export function WeatherCards({ place, forecast }: Props): ReactElement | null {
   const { t } = useLocale();
   const currentHour = useClock((now) => hourAt(forecast, now));
   const currentWeather = useClock((now) => weatherAt(forecast, now));
@@ -47,16 +42,12 @@ export const WeatherCards = memo(function WeatherCards({
         {!currentHour && <OutOfDate lastHour={hour.time} zone={forecast.zone} />}
         <Readings weather={weather} />
         <LastLocationNotice />
-        <LaterCards subject={placeKey(place)}>
-          {currentHour && <HourlyCard forecast={forecast} hour={hour} weather={weather} />}
-          <Figures place={place} />
-          {currentHour && day && <LastYearCard place={place} today={day} />}
-          <LaterCards subject={placeKey(place)}>
-            {currentHour && <OutlookCard forecast={forecast} today={date} />}
-            <CreditLink source="openMeteo" wording={t('weather.credit')} />
-          </LaterCards>
-        </LaterCards>
+        {currentHour && <HourlyCard forecast={forecast} hour={hour} weather={weather} />}
+        <Figures place={place} />
+        {currentHour && day && <LastYearCard place={place} today={day} />}
+        {currentHour && <OutlookCard forecast={forecast} today={date} />}
+        <CreditLink source="openMeteo" wording={t('weather.credit')} />
       </View>
     </>
   );
-});
+}

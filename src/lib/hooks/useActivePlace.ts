@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { activePlaceOf } from '../places/active';
 import { validActiveId } from '../places/favourites';
 import type { Place } from '../places/types';
@@ -15,5 +13,5 @@ export function useActivePlace(): Place | undefined {
   const favourites = usePlaces((places) => places.favourites);
   const latestFix = usePlaces((places) => places.fixes[0]);
   const id = useSettings((settings) => settings.activePlaceId);
-  return useMemo(() => activePlaceOf(id, favourites, latestFix), [id, favourites, latestFix]);
+  return activePlaceOf(id, favourites, latestFix);
 }

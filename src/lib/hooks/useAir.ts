@@ -1,8 +1,7 @@
 import { lastStoredAirHour, nearestHour } from '../air/moment';
 import type { AirMoment, AirSeries } from '../air/types';
 import type { Place } from '../places/types';
-import { queryKeyOf } from '../queries/keys';
-import { seriesSchedule } from '../queries/schedule';
+import { savedQueryOptions } from '../queries/options';
 
 import { useClock } from './useClock';
 import { usePlaceQuery, type PlaceQuery } from './useSavedQuery';
@@ -14,11 +13,9 @@ export interface ShownAirMoment extends AirMoment {
 
 export function useAir(place: Place): PlaceQuery<AirSeries> {
   const sources = useSources();
-  return usePlaceQuery<AirSeries>(place, (at) => ({
-    ...seriesSchedule<AirSeries>(),
-    queryKey: queryKeyOf('air', at),
-    queryFn: ({ signal }) => sources.air(at, signal),
-  }));
+  return usePlaceQuery(place, (at) =>
+    savedQueryOptions('air', (signal) => sources.air(at, signal), at),
+  );
 }
 
 /** The hour nearest to now or, once the clock has left the series, its last one. */

@@ -1,20 +1,17 @@
-import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import { isOld } from '../freshness';
 import type { Place } from '../places/types';
-import { queryKeyOf } from '../queries/keys';
-import { seriesSchedule } from '../queries/schedule';
+import { savedQueryOptions } from '../queries/options';
 import type { Sources } from '../sources/types';
 import type { Forecast } from '../weather/types';
 
-import { usePlaceQuery, type PlaceQuery } from './useSavedQuery';
+import { useIsOnline, usePlaceQuery, type PlaceQuery } from './useSavedQuery';
 import { useSources } from './useSources';
 
 function forecastQuery(sources: Sources, place: Place): UseQueryOptions<Forecast> {
-  return {
-    ...seriesSchedule<Forecast>(),
-    queryKey: queryKeyOf('forecast', place),
-    queryFn: ({ signal }) => sources.forecast(place, signal),
-  };
+  return savedQueryOptions('forecast', (signal) => sources.forecast(place, signal), place);
 }
 
 export function useForecast(place: Place): PlaceQuery<Forecast> {
@@ -25,4 +22,27 @@ export function useForecast(place: Place): PlaceQuery<Forecast> {
 /** Never fetches. */
 export function useSavedForecast(place: Place): Forecast | undefined {
   return useQuery({ ...forecastQuery(useSources(), place), enabled: false }).data;
+}
+
+/** Fetches these places' old or missing forecasts. One at a time: the provider refuses a burst. */
+export function useRenewOldForecasts(places: Place[]): void {
+  const sources = useSources();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    let isWanted = isOnline;
+    async function renew(): Promise<void> {
+      for (const place of places) {
+        const options = forecastQuery(sources, place);
+        const saved = queryClient.getQueryData<Forecast>(options.queryKey);
+        if (isWanted && (!saved || isOld(saved, Date.now()))) await queryClient.fetchQuery(options);
+      }
+    }
+    // The first failure ends it, and the remaining rows keep their dates.
+    renew().catch(() => undefined);
+    return () => {
+      isWanted = false;
+    };
+  }, [places, isOnline, sources, queryClient]);
 }

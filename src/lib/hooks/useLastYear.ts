@@ -2,8 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { yearBefore, type IsoDate } from '../calendar';
 import type { Place } from '../places/types';
-import { queryKeyOf } from '../queries/keys';
-import { refreshWhenDue } from '../queries/schedule';
+import { savedQueryOptions } from '../queries/options';
 import type { LastYear } from '../weather/types';
 
 import { useSources } from './useSources';
@@ -13,9 +12,8 @@ export function useLastYear(place: Place, today: IsoDate): LastYear | undefined 
   const sources = useSources();
   const date = yearBefore(today);
   const { data } = useQuery({
-    ...refreshWhenDue<LastYear>((saved) => (saved.date === date ? Infinity : 0)),
-    queryKey: queryKeyOf('lastYear', place),
-    queryFn: ({ signal }) => sources.lastYear(place, date, signal),
+    ...savedQueryOptions('lastYear', (signal) => sources.lastYear(place, date, signal), place),
+    enabled: ({ state }) => state.data?.date !== date,
   });
   return data?.date === date ? data : undefined;
 }

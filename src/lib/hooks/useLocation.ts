@@ -3,13 +3,14 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { MINUTE } from '../calendar';
 import { CURRENT } from '../places/favourites';
 import type { Coordinates, Fix, LocationProblem } from '../places/types';
-import { FIX_KEY } from '../queries/keys';
 import type { Sources } from '../sources/types';
 import { rememberFix } from '../stores/places';
 import { useSettings } from '../stores/settings';
 
 import { useActiveId } from './useActivePlace';
 import { useSources } from './useSources';
+
+export const FIX_KEY = ['fix'];
 
 async function takeFix(sources: Sources, mayAsk: boolean): Promise<Fix> {
   const fix = await sources.locate({ mayAsk });

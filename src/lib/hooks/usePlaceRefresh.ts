@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { FIX_KEY, RATES_KEY } from '../queries/keys';
+import { refreshDue } from '../queries/schedule';
 
+import { FIX_KEY } from './useLocation';
 import type { SavedQuery } from './useSavedQuery';
 
 /** A pull on Weather or Air: it renews all on screen, but waits only for the screen's own query. */
@@ -10,15 +11,10 @@ export function usePlaceRefresh({ refresh }: SavedQuery<unknown>): () => Promise
 
   return () => {
     const own = refresh();
-    const others = [
-      { queryKey: FIX_KEY },
-      { queryKey: ['air'] },
-      { queryKey: ['lastYear'], stale: true },
-      { queryKey: RATES_KEY, stale: true },
-    ];
-    for (const filters of others) {
-      void queryClient.refetchQueries({ ...filters, type: 'active' }, { cancelRefetch: false });
+    for (const queryKey of [FIX_KEY, ['air']]) {
+      void queryClient.refetchQueries({ queryKey, type: 'active', fetchStatus: 'idle' });
     }
+    refreshDue(queryClient, 'screenOpened');
     return own;
   };
 }

@@ -1,10 +1,4 @@
-import {
-  onlineManager,
-  useIsRestoring,
-  useQueries,
-  useQuery,
-  type UseQueryOptions,
-} from '@tanstack/react-query';
+import { onlineManager, useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 import { neighboursOf } from '../places/fixes';
@@ -24,17 +18,21 @@ export interface PlaceQuery<T> extends SavedQuery<T> {
   place: Place;
 }
 
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
+
 export function useSavedQuery<T>(options: UseQueryOptions<T>): SavedQuery<T> {
   const { data, isError, errorUpdateCount, isFetching, refetch } = useQuery(options);
-  const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
-  const isRestoring = useIsRestoring();
+  const isOnline = useIsOnline();
   // A query without data forgets its error while it tries again.
   const hasFailed = data === undefined ? errorUpdateCount > 0 : isError;
   return {
     data,
     isOffline: hasFailed || !isOnline,
-    isFetching: isFetching || isRestoring,
-    refresh: refetch,
+    isFetching,
+    // On a weak signal, starting again at each tap would never let an answer arrive.
+    refresh: () => refetch({ cancelRefetch: false }),
   };
 }
 

@@ -31,6 +31,7 @@ export const en = {
     loading: 'Loading',
     noData: 'No data',
     nothingFound: 'Nothing found',
+    cancel: 'Cancel',
   },
   units: {
     speed: {
@@ -49,6 +50,7 @@ export const en = {
     loadsByItself: 'It appears by itself once you are back online.',
     outOfDate: 'Saved data is out of date',
     lastSavedHour: 'This is the last saved hour: {{time}}.',
+    asOf: 'as of {{time}}',
   },
   errors: {
     crashTitle: 'Something went wrong',
@@ -60,6 +62,7 @@ export const en = {
     chooseLanguage: 'Choose a language',
     noPlaceTitle: 'Where shall we look?',
     noPlaceText: 'Choose a place to see its weather and air.',
+    continue: 'Continue',
   },
   location: {
     use: 'Use my location',
@@ -315,6 +318,9 @@ export const en = {
       'Your location, rounded to about a kilometre, goes to Open-Meteo only to get the weather and air there, and never in the background. Sabo has no accounts and no tracking.',
     sources: 'Data sources',
     changes: 'Sabo rounds values and converts units. The towns were selected and renamed.',
+    clearQuestion:
+      'Delete the saved weather, air and rates? You will need a connection to see them again.',
+    clearConfirm: 'Delete',
   },
   credits: {
     openMeteo: {

@@ -32,6 +32,8 @@ export interface Formats {
   date(date: IsoDate): string;
   /** As `14 Oct, 18:40`. */
   dayAndTime(time: number, zone: Zone): string;
+  /** As `18:40` on the same day, and with its date on any other. */
+  stamp(time: number, zone: Zone, today: IsoDate): string;
   weekday(date: IsoDate, length: 'short' | 'long'): string;
   placeName(place: Place): string;
   /** The region and country, as far as they add to the name. */
@@ -40,6 +42,10 @@ export interface Formats {
 
 function orMissing(format: (value: number) => string): MeasureFormat {
   return (value) => (isPresent(value) ? format(value) : MISSING);
+}
+
+function unbreakable(text: string): string {
+  return text.replace(/ /g, '\u00a0').replace(/-/g, '\u2011');
 }
 
 /** Not `Intl`: what it prints for Uzbek differs from phone to phone, and it is slow to start. */
@@ -54,6 +60,10 @@ export function createFormats(language: Language, unit: Unit): Formats {
   function day(date: IsoDate): string {
     const month = notation.months[Number(date.slice(5, 7)) - 1];
     return `${Number(date.slice(8))}${notation.beforeMonth}${month}`;
+  }
+
+  function dayAndTime(time: number, zone: Zone): string {
+    return unbreakable(`${day(localDate(time, zone))}, ${localTime(time, zone)}`);
   }
 
   function placeArea({ name, region = '', country, source }: Place): string {
@@ -76,7 +86,9 @@ export function createFormats(language: Language, unit: Unit): Formats {
       value === null ? MISSING : (value > 0 ? '+' : '') + number(value, decimals),
     day,
     date: (date) => `${day(date)}${notation.beforeYear}${date.slice(0, 4)}`,
-    dayAndTime: (time, zone) => `${day(localDate(time, zone))}, ${localTime(time, zone)}`,
+    dayAndTime,
+    stamp: (time, zone, today) =>
+      (localDate(time, zone) === today ? localTime : dayAndTime)(time, zone),
     weekday: (date, length) => notation.weekdays[length][weekdayOf(date)] ?? MISSING,
     placeName: (place) => place[NAME_FIELD[language]] || place.name || places.current,
     placeArea,

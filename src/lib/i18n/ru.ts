@@ -47,6 +47,7 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
     loading: 'Загрузка',
     noData: 'Нет данных',
     nothingFound: 'Ничего не найдено',
+    cancel: 'Отмена',
   },
   units: {
     speed: {
@@ -65,6 +66,7 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
     loadsByItself: 'Данные загрузятся сами, когда появится связь.',
     outOfDate: 'Сохранённые данные устарели',
     lastSavedHour: 'Показаны данные на {{time}}.',
+    asOf: 'на {{time}}',
   },
   errors: {
     crashTitle: 'Что-то пошло не так',
@@ -76,6 +78,7 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
     chooseLanguage: 'Выберите язык',
     noPlaceTitle: 'Какое место показать?',
     noPlaceText: 'Выберите место, чтобы увидеть погоду и качество воздуха.',
+    continue: 'Продолжить',
   },
   location: {
     use: 'Определить местоположение',
@@ -340,6 +343,9 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
     sources: 'Источники данных',
     changes:
       'Sabo округляет значения и переводит единицы. Города отобраны, их названия отредактированы.',
+    clearQuestion:
+      'Удалить сохранённые данные о погоде, воздухе и курсах? Чтобы увидеть их снова, понадобится интернет.',
+    clearConfirm: 'Удалить',
   },
   credits: {
     openMeteo: {

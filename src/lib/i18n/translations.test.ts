@@ -42,9 +42,9 @@ test.each(LANGUAGES)('%s never calls the air safe', (language) => {
   expect(JSON.stringify(TRANSLATIONS[language])).not.toMatch(/safe|безопас|xavfsiz/i);
 });
 
-test('Russian counts are right without Intl.PluralRules, as on Hermes', async () => {
+test('Russian counts are right without Intl.PluralRules, as on Hermes', () => {
   delete Intl.PluralRules;
-  const { i18n } = await import('.');
+  const { i18n } = jest.requireActual('.');
   const places = (count) => i18n.t('places.limit', { lng: 'ru', count }).match(/\d+ [а-я]+/)[0];
   expect([2, 20, 21].map(places)).toEqual(['2 места', '20 мест', '21 место']);
 });

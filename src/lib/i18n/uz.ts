@@ -35,6 +35,7 @@ export const uz: Translation = {
     loading: 'Yuklanmoqda',
     noData: 'Maʼlumot yoʻq',
     nothingFound: 'Hech narsa topilmadi',
+    cancel: 'Bekor qilish',
   },
   units: {
     speed: {
@@ -53,6 +54,7 @@ export const uz: Translation = {
     loadsByItself: 'Aloqa tiklangach, maʼlumotlar oʻzi yuklanadi.',
     outOfDate: 'Saqlangan maʼlumotlar eskirgan',
     lastSavedHour: 'Oxirgi maʼlumot: {{time}}.',
+    asOf: '{{time}} holatiga',
   },
   errors: {
     crashTitle: 'Xatolik yuz berdi',
@@ -64,6 +66,7 @@ export const uz: Translation = {
     chooseLanguage: 'Tilni tanlang',
     noPlaceTitle: 'Qaysi joyni koʻrsataylik?',
     noPlaceText: 'Ob-havo va havo sifatini koʻrish uchun joy tanlang.',
+    continue: 'Davom etish',
   },
   location: {
     use: 'Joylashuvimdan foydalanish',
@@ -326,6 +329,9 @@ export const uz: Translation = {
     sources: 'Maʼlumot manbalari',
     changes:
       'Sabo qiymatlarni yaxlitlaydi va birliklarni oʻgiradi. Shaharlar saralab olingan, nomlari tahrirlangan.',
+    clearQuestion:
+      'Saqlangan ob-havo, havo sifati va kurslar oʻchirilsinmi? Ularni qayta koʻrish uchun internet kerak boʻladi.',
+    clearConfirm: 'Oʻchirish',
   },
   credits: {
     openMeteo: {

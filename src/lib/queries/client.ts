@@ -2,14 +2,15 @@ import { focusManager, onlineManager, QueryCache, QueryClient } from '@tanstack/
 import { AppState } from 'react-native';
 
 import type { Sources } from '../sources/types';
-import { CACHE_FORMATS } from '../storage/cacheFormats';
+
+import { declarationOf } from './savedQueries';
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     queryCache: new QueryCache({
       onSuccess: (_, { queryKey }) => {
         // An answer proves a connection, whatever the system says.
-        if (CACHE_FORMATS.has(queryKey[0])) onlineManager.setOnline(true);
+        if (declarationOf(queryKey)) onlineManager.setOnline(true);
       },
     }),
     defaultOptions: {
@@ -18,7 +19,7 @@ export function createQueryClient(): QueryClient {
         gcTime: Infinity,
         // Offline, a request must fail and show the badge, not pause with its spinner on.
         networkMode: 'always',
-        // One timeout uses up all the time that the badge may take.
+        // The badge must show at the first failure. The schedule decides when to try again.
         retry: false,
         structuralSharing: false,
       },

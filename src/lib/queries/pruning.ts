@@ -1,40 +1,64 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { placeKey } from '../places/coordinates';
 import { fixesWorthKeeping } from '../places/fixes';
 import type { Coordinates } from '../places/types';
-import { changePlaces, usePlaces } from '../stores/places';
+import { setAsidePrefix } from '../storage/backedUpRow';
+import { removeRows, rowNames } from '../storage/rows';
+import { PLACES_ROW, type Places } from '../storage/userFormats';
+import { changePlaces, placesOnDisk, usePlaces } from '../stores/places';
 
-import { PLACE_DATA_KINDS, queryKeyOf, type PlaceDataKind } from './keys';
+import { queryKeysOf, rowNameOf } from './queryPersister';
+import { declarationOf, queryKeyOf } from './savedQueries';
 
-function prune(queryClient: QueryClient): void {
-  const { favourites, fixes } = usePlaces.getState();
-  const has =
-    (kind: PlaceDataKind) =>
-    (fix: Coordinates): boolean =>
-      queryClient.getQueryData(queryKeyOf(kind, fix)) !== undefined;
-
-  const keptFixes = fixesWorthKeeping(fixes, [has('forecast'), has('air')]);
-  if (keptFixes.length < fixes.length) changePlaces({ fixes: keptFixes });
-
-  const keptKeys: unknown[] = [...favourites, ...keptFixes].map(placeKey);
-  for (const kind of PLACE_DATA_KINDS) {
-    queryClient.removeQueries({
-      queryKey: [kind],
-      predicate: ({ queryKey }) => !keptKeys.includes(queryKey[1]),
-    });
-  }
+function keysOf({ favourites, fixes }: Places): unknown[] {
+  return [...favourites, ...fixes].map(placeKey);
 }
 
-/** Drops the data of places that are no longer of use, until the returned function is called. */
-export function keepPruning(queryClient: QueryClient): () => void {
-  prune(queryClient);
-  const stops = [
-    usePlaces.subscribe(() => prune(queryClient)),
-    queryClient.getQueryCache().subscribe((event) => {
-      const isAnswer = event.type === 'updated' && event.action.type === 'success';
-      if (isAnswer && PLACE_DATA_KINDS.includes(event.query.queryKey[0])) prune(queryClient);
-    }),
-  ];
-  return () => stops.forEach((stop) => stop());
+/** An older fix is kept until a newer one has its data on disk, and not merely in memory. */
+function usefulFixes(
+  queryClient: QueryClient,
+  fixes: Coordinates[],
+  rows: readonly string[],
+): Coordinates[] {
+  return fixesWorthKeeping(
+    fixes,
+    (['forecast', 'air'] as const).flatMap((kind) => [
+      (fix) => rows.includes(rowNameOf(queryKeyOf(kind, fix))),
+      (fix) => queryClient.getQueryData(queryKeyOf(kind, fix)) !== undefined,
+    ]),
+  );
+}
+
+/** Gives the function that drops the data of places no longer in use. It goes by the disk alone. */
+export function createPruner(queryClient: QueryClient): () => void {
+  const everListed = new Set(keysOf(usePlaces.getState()));
+  let lastRun = Promise.resolve();
+
+  async function prune(): Promise<void> {
+    const places = await placesOnDisk();
+    const rows = await rowNames();
+    if (places !== usePlaces.getState()) return;
+
+    const listed = keysOf(places);
+    listed.forEach((key) => everListed.add(key));
+    const fixes = usefulFixes(queryClient, places.fixes, rows);
+    // Their rows go at the next run, once the shorter list is on disk.
+    if (fixes.length < places.fixes.length) return changePlaces({ fixes });
+
+    // An unknown place may be a favourite in a text that could not be read.
+    const isListWhole = !rows.some((name) => name.startsWith(setAsidePrefix(PLACES_ROW)));
+    const isUnused = (queryKey: QueryKey): boolean =>
+      declarationOf(queryKey)?.isPerPlace === true &&
+      !listed.includes(queryKey[1]) &&
+      (isListWhole || everListed.has(queryKey[1]));
+
+    queryClient.removeQueries({ predicate: ({ queryKey }) => isUnused(queryKey) });
+    await removeRows(queryKeysOf(rows).filter(isUnused).map(rowNameOf));
+  }
+
+  return () => {
+    // What a failing storage leaves behind goes at a later run.
+    lastRun = lastRun.then(prune).catch(() => undefined);
+  };
 }

@@ -1,50 +1,98 @@
-import type { QueryState, UseQueryOptions } from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  type QueryCacheNotifyEvent,
+  type QueryClient,
+  type QueryKey,
+  type QueryState,
+} from '@tanstack/react-query';
 
 import { DAY, isYoungerThan, MINUTE, SECOND } from '../calendar';
-import { seriesDueAt } from '../freshness';
-import type { Zone } from '../zone';
+import { QUICK_RETRY, retryGap, type Failure, type Occasion } from '../freshness';
+import { BusyError } from '../sources/BusyError';
 
-const RETRY_GAP = 2 * MINUTE;
+import { declarationOf, type SavedData, type SavedKind } from './savedQueries';
 
-interface Fetched {
-  fetchedAt: number;
+const CHECK_EVERY = 10 * SECOND;
+
+interface AnyQuery {
+  queryKey: QueryKey;
+  state: QueryState;
 }
 
-type Schedule<T> = Omit<UseQueryOptions<T>, 'queryKey'>;
+const failures = new WeakMap<AnyQuery, Failure>();
 
-/** Query options that fetch when `dueAt` says so, and at no other moment. */
-export function refreshWhenDue<T extends Fetched>(
-  dueAt: (data: T, state: QueryState<T>) => number,
-  retryGapWithData: number = RETRY_GAP,
-): Schedule<T> {
-  function timeLeft({ state }: { state: QueryState<T> }): number {
-    const now = Date.now();
-    if (state.status === 'error') {
-      return state.errorUpdatedAt + (state.data ? retryGapWithData : RETRY_GAP) - now;
-    }
-    // A stamp in the future was made by a wrong clock.
-    return !state.data || state.data.fetchedAt > now ? 0 : dueAt(state.data, state) - now;
+/** The queries that have not asked since the connection came back. */
+const reconnected = new WeakSet<AnyQuery>();
+
+/** The one rule for when a saved query is fetched without the user asking. */
+export function isDue(query: AnyQuery, occasion: Occasion): boolean {
+  const declared = declarationOf(query.queryKey);
+  if (!declared) return false;
+
+  const failure = failures.get(query);
+  if (failure) {
+    const gap = retryGap(failure, reconnected.has(query) ? 'reconnected' : occasion);
+    return !isYoungerThan(gap, query.state.errorUpdatedAt, Date.now());
   }
 
-  const isDue = (query: { state: QueryState<T> }): boolean => timeLeft(query) <= 0;
-
-  return {
-    staleTime: (query) => (isDue(query) ? 0 : Infinity),
-    refetchOnMount: (query) => isDue(query) && 'always',
-    refetchOnWindowFocus: (query) => isDue(query) && 'always',
-    refetchOnReconnect: (query) => (query.state.status === 'error' || isDue(query)) && 'always',
-    refetchInterval: (query) =>
-      query.state.fetchStatus === 'idle' && Math.min(DAY, Math.max(SECOND, timeLeft(query))),
-  };
+  const data = query.state.data as SavedData[SavedKind] | undefined;
+  const isFromStorage = query.state.dataUpdateCount === 0;
+  if (!data || (declared.refreshesOnOpen && isFromStorage)) return true;
+  // A minute, because closing a system dialog also looks like opening the app.
+  const longestLife = declared.refreshesOnOpen && occasion === 'appOpened' ? MINUTE : DAY;
+  const life = Math.min(declared.dueAt(data) - data.fetchedAt, longestLife);
+  return !isYoungerThan(life, data.fetchedAt, Date.now());
 }
 
-/** Weather and air also refresh whenever the app is opened. */
-export function seriesSchedule<T extends Fetched & { zone: Zone }>(): Schedule<T> {
-  return {
-    // No update yet means that the data came from storage, at a cold start.
-    ...refreshWhenDue<T>((data, { dataUpdateCount }) => (dataUpdateCount ? seriesDueAt(data) : 0)),
-    // Closing a system dialog also looks like a return to the app.
-    refetchOnWindowFocus: ({ state }) =>
-      !isYoungerThan(MINUTE, state.data?.fetchedAt ?? 0, Date.now()) && 'always',
-  };
+export function refreshDue(queryClient: QueryClient, occasion: Occasion): void {
+  void queryClient.refetchQueries({
+    type: 'active',
+    fetchStatus: 'idle',
+    predicate: (query) => isDue(query, occasion),
+  });
+}
+
+/** Fetches what is on screen whenever it is due, until the returned function is called. */
+export function keepFresh(queryClient: QueryClient): () => void {
+  const cache = queryClient.getQueryCache();
+  let timer: ReturnType<typeof setTimeout>;
+
+  function checkIn(delay: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => {
+      checkIn(CHECK_EVERY);
+      if (focusManager.isFocused()) refreshDue(queryClient, 'timer');
+    }, delay);
+  }
+
+  function recordOutcome(event: QueryCacheNotifyEvent): void {
+    if (event.type !== 'updated') return;
+    const { query, action } = event;
+    if (action.type === 'fetch') reconnected.delete(query);
+    if (action.type === 'success') failures.delete(query);
+    if (action.type === 'error') {
+      failures.set(query, {
+        inARow: (failures.get(query)?.inARow ?? 0) + 1,
+        retryAfter: action.error instanceof BusyError ? action.error.retryAfter : undefined,
+      });
+      // With a margin, as a timer may fire a moment early.
+      checkIn(1.1 * QUICK_RETRY);
+    }
+  }
+
+  function onConnection(isOnline: boolean): void {
+    if (!isOnline) return;
+    cache.getAll().forEach((query) => reconnected.add(query));
+    refreshDue(queryClient, 'reconnected');
+  }
+
+  checkIn(CHECK_EVERY);
+  const stops = [
+    () => clearTimeout(timer),
+    cache.subscribe(recordOutcome),
+    onlineManager.subscribe(onConnection),
+    focusManager.subscribe((isFocused) => isFocused && refreshDue(queryClient, 'appOpened')),
+  ];
+  return () => stops.forEach((stop) => stop());
 }

@@ -9,8 +9,6 @@ interface Keys {
 export interface Filter<T> {
   /** The matches, best first; null when the query holds nothing to filter by. */
   matches(items: readonly T[], query: string): T[] | null;
-  /** Folds these items' names now, which `matches` would otherwise do on first use. */
-  prepare(items: readonly T[]): void;
 }
 
 function keysOf(names: string[]): Keys {
@@ -53,5 +51,5 @@ export function createFilter<T extends object>(namesOf: (item: T) => string[]): 
       .map(({ item }) => item);
   }
 
-  return { matches, prepare: (items) => items.forEach(keysFor) };
+  return { matches };
 }

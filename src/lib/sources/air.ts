@@ -1,16 +1,18 @@
 import * as v from 'valibot';
 
+import { nearestHour } from '../air/moment';
 import type { AirHour, AirSeries } from '../air/types';
 import { HOUR } from '../calendar';
-import type { Measure } from '../numbers';
+import { isMostlyPresent, type Measure } from '../numbers';
 import type { Coordinates } from '../places/types';
+import { AirIndex, Concentration, UvIndex } from '../schemas';
 
 import { getJson } from './http';
-import { columns, measure, placeParams, series, timeAxis, ZoneFields, zoneOf } from './openMeteo';
+import { columns, placeParams, series, timeAxis, ZoneFields, zoneOf } from './openMeteo';
 
 const URL = 'https://air-quality-api.open-meteo.com/v1/air-quality';
 
-const VARIABLES = [
+const INDICES = [
   'us_aqi',
   'us_aqi_pm2_5',
   'us_aqi_pm10',
@@ -18,6 +20,9 @@ const VARIABLES = [
   'us_aqi_ozone',
   'us_aqi_sulphur_dioxide',
   'us_aqi_carbon_monoxide',
+] as const;
+
+const CONCENTRATIONS = [
   'pm2_5',
   'pm10',
   'carbon_monoxide',
@@ -25,14 +30,17 @@ const VARIABLES = [
   'sulphur_dioxide',
   'ozone',
   'dust',
-  'uv_index',
 ] as const;
 
-const Hourly = v.pipe(
-  columns(
-    v.object({ time: timeAxis(HOUR), ...v.entriesFromList(VARIABLES, series(measure(0, 1e6))) }),
-  ),
-  v.check((hourly) => VARIABLES.some((name) => name in hourly)),
+const VARIABLES = [...INDICES, ...CONCENTRATIONS, 'uv_index'] as const;
+
+const Hourly = columns(
+  v.object({
+    time: timeAxis(HOUR),
+    ...v.entriesFromList(INDICES, series(AirIndex)),
+    ...v.entriesFromList(CONCENTRATIONS, series(Concentration)),
+    uv_index: series(UvIndex),
+  }),
 );
 
 const Answer = v.object({ ...ZoneFields.entries, hourly: Hourly });
@@ -66,7 +74,7 @@ function hoursOf(hourly: v.InferOutput<typeof Hourly>): AirHour[] {
 }
 
 export async function fetchAir(position: Coordinates, signal?: AbortSignal): Promise<AirSeries> {
-  // Yesterday's hours feed the NowCast and the 24-hour means.
+  // Yesterday's hours feed the 24-hour means.
   const params = {
     ...placeParams(position),
     hourly: VARIABLES.join(),
@@ -75,9 +83,15 @@ export async function fetchAir(position: Coordinates, signal?: AbortSignal): Pro
   };
   const answer = v.parse(Answer, await getJson(URL, params, signal));
   const fetchedAt = Date.now();
-  return {
-    fetchedAt,
-    zone: zoneOf(answer, fetchedAt, answer.hourly.time),
-    hours: hoursOf(answer.hourly),
-  };
+  const hours = hoursOf(answer.hourly);
+  if (
+    !isMostlyPresent(
+      hours.map(({ aqi, concentration }) => aqi ?? concentration.pm25 ?? concentration.pm10),
+    )
+  ) {
+    throw new Error('Most hours have neither an AQI nor particles');
+  }
+  const air = { fetchedAt, zone: zoneOf(answer, fetchedAt, answer.hourly.time), hours };
+  if (!nearestHour(air, fetchedAt)) throw new Error('The hours do not cover the present');
+  return air;
 }

@@ -4,9 +4,13 @@ import * as fc from 'fast-check';
 import { HANG, provide } from '../../../test/support/provider';
 import { storage } from '../../../test/support/storage';
 import { AFTERNOON, town } from '../../../test/support/storedRows';
-import { createQueryPersister } from '../storage/queryPersister';
+import { keepSaving } from '../queries/queryPersister';
 
-import { fetchAir, fetchForecast, fetchLastYear, fetchRates, searchPlaces } from './requests';
+import { fetchAir } from './air';
+import { fetchForecast } from './forecast';
+import { fetchLastYear } from './lastYear';
+import { searchPlaces } from './placeSearch';
+import { fetchRates } from './rates';
 
 const SAMARKAND = town('Samarkand');
 
@@ -69,7 +73,7 @@ describe.each(Object.entries(ADAPTERS))('the %s adapter', (kind, queryFn) => {
   beforeEach(async () => {
     jest.useFakeTimers({ now: AFTERNOON });
     queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-    createQueryPersister(queryClient).keepSaving();
+    keepSaving(queryClient, () => {});
     provide();
     truth = await fetchWithin10Seconds();
     savedRows = { ...storage.rows };

@@ -2,16 +2,15 @@ import * as v from 'valibot';
 
 import { DAY, HOUR } from '../calendar';
 import type { Coordinates } from '../places/types';
+import { Celsius, measure } from '../schemas';
 import { typicalCode } from '../weather/conditions';
 import type { Forecast, Weather, WeatherDay, WeatherHour } from '../weather/types';
 import { hoursOn, type Zone } from '../zone';
 
 import { getJson } from './http';
 import {
-  Celsius,
   columns,
   dateOf,
-  measure,
   placeParams,
   series,
   timeAxis,

@@ -3,10 +3,11 @@ import * as v from 'valibot';
 import { DAY, type IsoDate } from '../calendar';
 import { isPresent } from '../numbers';
 import type { Coordinates } from '../places/types';
+import { Celsius } from '../schemas';
 import type { LastYear } from '../weather/types';
 
 import { getJson } from './http';
-import { Celsius, columns, dateOf, placeParams, timeAxis, ZoneFields } from './openMeteo';
+import { columns, dateOf, placeParams, timeAxis, ZoneFields } from './openMeteo';
 
 const URL = 'https://archive-api.open-meteo.com/v1/archive';
 
@@ -36,6 +37,8 @@ export async function fetchLastYear(
   const row = answer.daily.time.findIndex((stamp) => dateOf(stamp, answer) === date);
   const max = answer.daily.temperature_2m_max[row];
   const min = answer.daily.temperature_2m_min[row];
-  if (!isPresent(max) || !isPresent(min)) throw new Error(`The archive has nothing for ${date}`);
+  if (!isPresent(max) || !isPresent(min) || max < min) {
+    throw new Error(`The archive has nothing for ${date}`);
+  }
   return { fetchedAt: Date.now(), date, max, min };
 }

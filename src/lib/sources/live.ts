@@ -1,16 +1,19 @@
+import { fetchAir } from './air';
 import { watchConnection } from './connection';
+import { fetchForecast } from './forecast';
+import { fetchLastYear } from './lastYear';
 import { locate } from './location';
+import { searchPlaces } from './placeSearch';
+import { fetchRates } from './rates';
 import type { Sources } from './types';
 
-// The first frame shows saved data, so each adapter loads only when it is first called.
-const requests = (): Promise<typeof import('./requests')> => import('./requests');
-
+// Wrapped, so that Metro's inline requires load each adapter at its first call.
 export const liveSources: Sources = {
-  forecast: async (...asked) => (await requests()).fetchForecast(...asked),
-  lastYear: async (...asked) => (await requests()).fetchLastYear(...asked),
-  air: async (...asked) => (await requests()).fetchAir(...asked),
-  searchPlaces: async (...asked) => (await requests()).searchPlaces(...asked),
-  rates: async () => (await requests()).fetchRates(),
+  forecast: (...args) => fetchForecast(...args),
+  lastYear: (...args) => fetchLastYear(...args),
+  air: (...args) => fetchAir(...args),
+  searchPlaces: (...args) => searchPlaces(...args),
+  rates: () => fetchRates(),
   locate: (options) => locate(options),
   watchConnection: (onChange) => watchConnection(onChange),
 };

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
 import { HOUR, SECOND, type IsoDate } from '../calendar';
-import type { Measure } from '../numbers';
 import { rounded } from '../places/coordinates';
 import type { Coordinates } from '../places/types';
 import { Instant } from '../schemas';
@@ -26,16 +25,6 @@ export const ZoneFields = v.object({
 });
 
 type ZonedAnswer = v.InferOutput<typeof ZoneFields>;
-
-/** Null, absent or impossible is missing. Anything but a number fails the whole answer. */
-export function measure(min: number, max: number): v.GenericSchema<unknown, Measure> {
-  return v.pipe(
-    v.nullish(v.number(), null),
-    v.transform((value) => (value !== null && value >= min && value <= max ? value : null)),
-  );
-}
-
-export const Celsius = measure(-100, 70);
 
 /** A series that the provider may leave out. */
 export function series<T>(

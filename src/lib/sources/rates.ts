@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
+import { isMostlyPresent, isPresent } from '../numbers';
 import type { Rate, RateSet } from '../rates/types';
-import { CalendarDate, CurrencyCode, goodRows } from '../schemas';
+import { CalendarDate, CurrencyCode, Nominal, Price, PriceChange } from '../schemas';
 
 import { getJson } from './http';
 
@@ -17,9 +18,15 @@ const Row = v.object({
   CcyNm_UZ: Name,
   CcyNm_RU: Name,
   CcyNm_EN: Name,
-  Nominal: v.pipe(Decimal, v.integer(), v.minValue(1)),
-  Rate: v.pipe(Decimal, v.gtValue(0)),
-  Diff: v.fallback(v.nullable(Decimal), null),
+  Nominal: v.pipe(Decimal, Nominal),
+  Rate: v.pipe(Decimal, Price),
+  Diff: v.fallback(
+    v.pipe(
+      Decimal,
+      v.transform((change) => v.parse(PriceChange, change)),
+    ),
+    null,
+  ),
   Date: v.pipe(
     v.string(),
     v.transform((dayFirst) => dayFirst.split('.').reverse().join('-')),
@@ -27,7 +34,7 @@ const Row = v.object({
   ),
 });
 
-const Answer = v.pipe(goodRows(Row), v.maxLength(MOST_ROWS));
+const Answer = v.pipe(v.array(v.unknown()), v.nonEmpty(), v.maxLength(MOST_ROWS));
 
 /** The bank types quotation marks for Uzbek's two apostrophes, and some spaces that cannot wrap. */
 function tidyUzbek(name: string): string {
@@ -50,8 +57,13 @@ function rateOf(row: v.InferOutput<typeof Row>): Rate {
 }
 
 export async function fetchRates(): Promise<RateSet> {
-  const rows = v.parse(Answer, await getJson(URL));
-  if (!rows[0]) throw new Error('The bank listed no rates');
+  const checked = v.parse(Answer, await getJson(URL)).map((row) => v.safeParse(Row, row));
+  const listed = checked.map((row) => (row.success ? row.output : null));
+  const rows = listed.filter(isPresent);
+  // A few bad rows cost only themselves.
+  if (!rows[0] || !isMostlyPresent(listed)) {
+    throw new Error('Most rows are unusable', { cause: checked.find((row) => !row.success) });
+  }
   const oncePerCode = new Map(rows.map((row) => [row.Ccy, rateOf(row)]));
   return { rateDate: rows[0].Date, fetchedAt: Date.now(), rows: [...oncePerCode.values()] };
 }

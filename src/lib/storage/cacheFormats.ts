@@ -3,7 +3,18 @@ import * as v from 'valibot';
 import { INDEXED_POLLUTANTS, POLLUTANTS, type AirSeries } from '../air/types';
 import { DAY } from '../calendar';
 import type { RateSet } from '../rates/types';
-import { CalendarDate, CurrencyCode, Instant } from '../schemas';
+import {
+  AirIndex,
+  CalendarDate,
+  Concentration,
+  CurrencyCode,
+  goodRows,
+  Instant,
+  Nominal,
+  Price,
+  PriceChange,
+  UvIndex,
+} from '../schemas';
 import type { Forecast, LastYear } from '../weather/types';
 
 import type { Format } from './rows';
@@ -22,9 +33,8 @@ const weather = {
   isDay: v.nullable(v.boolean()),
 };
 
-const forecast: Format<Forecast> = {
-  version: 1,
-  schema: v.object({
+export const FORECAST_FORMAT: Format<Forecast> = [
+  v.object({
     fetchedAt: Instant,
     zone: Zone,
     current: v.nullable(v.object(weather)),
@@ -37,48 +47,40 @@ const forecast: Format<Forecast> = {
       }),
     ),
   }),
-};
+];
 
-const lastYear: Format<LastYear> = {
-  version: 1,
-  schema: v.object({ fetchedAt: Instant, date: CalendarDate, max: v.number(), min: v.number() }),
-};
+export const LAST_YEAR_FORMAT: Format<LastYear> = [
+  v.object({ fetchedAt: Instant, date: CalendarDate, max: v.number(), min: v.number() }),
+];
 
-const air: Format<AirSeries> = {
-  version: 1,
-  schema: v.object({
+export const AIR_FORMAT: Format<AirSeries> = [
+  v.object({
     fetchedAt: Instant,
     zone: Zone,
     hours: v.array(
       v.object({
         time: Instant,
-        aqi: Measure,
-        uv: Measure,
-        concentration: v.object(v.entriesFromList(POLLUTANTS, Measure)),
-        subIndex: v.object(v.entriesFromList(INDEXED_POLLUTANTS, Measure)),
+        aqi: AirIndex,
+        uv: UvIndex,
+        concentration: v.object(v.entriesFromList(POLLUTANTS, Concentration)),
+        subIndex: v.object(v.entriesFromList(INDEXED_POLLUTANTS, AirIndex)),
       }),
     ),
   }),
-};
+];
 
-const rates: Format<RateSet> = {
-  version: 1,
-  schema: v.object({
+export const RATES_FORMAT: Format<RateSet> = [
+  v.object({
     fetchedAt: Instant,
     rateDate: CalendarDate,
-    rows: v.array(
+    rows: goodRows(
       v.object({
         code: CurrencyCode,
         ...v.entriesFromList(['nameUz', 'nameRu', 'nameEn'], v.string()),
-        nominal: v.number(),
-        rate: v.number(),
-        diff: Measure,
+        nominal: Nominal,
+        rate: Price,
+        diff: PriceChange,
       }),
     ),
   }),
-};
-
-/** The queries that are kept on the device, by the first part of their key. */
-export const CACHE_FORMATS = new Map<unknown, Format<unknown>>(
-  Object.entries({ forecast, lastYear, air, rates }),
-);
+];

@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 
 import { LANGUAGES, type Language } from '../language';
+import { withFavourite } from '../places/favourites';
 import type { Coordinates, Favourite } from '../places/types';
 import { goodRows, Latitude, Longitude } from '../schemas';
 import { UNITS, type Unit } from '../weather/units';
 
-import type { Format } from './rows';
+import type { UserRow } from './backedUpRow';
 
 export interface Settings {
   language: Language;
@@ -20,22 +21,14 @@ export interface Places {
   fixes: Coordinates[];
 }
 
-/** A damaged field reads as absent, so that it costs none of the others. */
-function forgiving<T>(
-  schema: v.GenericSchema<unknown, T>,
-): v.GenericSchema<unknown, T | undefined> {
-  return v.fallback(v.optional(schema), undefined);
-}
-
-export const SETTINGS_FORMAT: Format<Partial<Settings>> = {
-  version: 1,
-  schema: v.object({
-    language: forgiving(v.picklist(LANGUAGES)),
-    unit: forgiving(v.picklist(UNITS)),
-    activePlaceId: forgiving(v.string()),
-    onboarded: forgiving(v.boolean()),
+const StoredSettings = v.partial(
+  v.object({
+    language: v.picklist(LANGUAGES),
+    unit: v.picklist(UNITS),
+    activePlaceId: v.string(),
+    onboarded: v.boolean(),
   }),
-};
+);
 
 const position = { lat: Latitude, lon: Longitude };
 
@@ -50,10 +43,30 @@ const StoredFavourite = v.object({
   sortOrder: v.number(),
 });
 
-export const PLACES_FORMAT: Format<Partial<Places>> = {
-  version: 1,
-  schema: v.object({
-    favourites: forgiving(goodRows(StoredFavourite)),
-    fixes: forgiving(goodRows(v.object(position))),
-  }),
+const FIELD = /"\w+":("[^"]*"|true|false)/g;
+const FLAT_OBJECT = /\{[^{}]*\}/g;
+
+function wholePieces<T>(pieces: string[], schema: v.GenericSchema<unknown, T>): T[] {
+  return v.parse(goodRows(v.pipe(v.string(), v.parseJson(), schema)), pieces);
+}
+
+export const SETTINGS_ROW: UserRow<Partial<Settings>> = {
+  name: 'sabo/settings',
+  format: [StoredSettings],
+  salvage(text) {
+    const fields = (text.match(FIELD) ?? []).map((field) => `{${field}}`);
+    return Object.assign({}, ...wholePieces(fields, StoredSettings));
+  },
+};
+
+export const PLACES_ROW: UserRow<Partial<Places>> = {
+  name: 'sabo/places',
+  format: [v.object({ favourites: v.array(StoredFavourite), fixes: v.array(v.object(position)) })],
+  salvage(text) {
+    const objects = text.match(FLAT_OBJECT) ?? [];
+    return {
+      favourites: wholePieces(objects, StoredFavourite).reduce(withFavourite, []),
+      fixes: wholePieces(objects, v.strictObject(position)),
+    };
+  },
 };

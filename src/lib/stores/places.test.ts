@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { storage } from '../../../test/support/storage';
+import { settle, storage } from '../../../test/support/storage';
 import { row, someTowns, userRows } from '../../../test/support/storedRows';
 import { placeOfTown, TOWNS } from '../places/towns';
 
@@ -8,7 +8,6 @@ import { deleteFavourite, moveFavourite, saveFavourite } from './favourites';
 import { loadPlaces, rememberFix, usePlaces } from './places';
 import { activatePlace, loadSettings, useSettings } from './settings';
 
-const settle = () => new Promise((resolve) => setImmediate(resolve));
 const favourites = () => usePlaces.getState().favourites;
 const activeName = () =>
   favourites().find(({ id }) => id === useSettings.getState().activePlaceId)?.name ??
@@ -17,6 +16,7 @@ const activeName = () =>
 async function relaunch() {
   await settle();
   await Promise.all([loadSettings(), loadPlaces()]);
+  await settle();
 }
 
 /** Each step acts on the app, and on a plain list of names that says what must come of it. */

@@ -1,6 +1,7 @@
+import { isSamePlace } from '../places/coordinates';
 import { withLatestFix } from '../places/fixes';
 import type { Coordinates } from '../places/types';
-import { PLACES_FORMAT, type Places } from '../storage/userFormats';
+import { PLACES_ROW, type Places } from '../storage/userFormats';
 
 import { createSavedStore } from './savedStore';
 
@@ -8,11 +9,14 @@ export const {
   useStore: usePlaces,
   load: loadPlaces,
   update: changePlaces,
-} = createSavedStore<Places>('sabo/places', PLACES_FORMAT, (saved) => ({
+  onDisk: placesOnDisk,
+} = createSavedStore<Places>(PLACES_ROW, (saved) => ({
   favourites: saved.favourites ?? [],
   fixes: saved.fixes ?? [],
 }));
 
 export function rememberFix(position: Coordinates): void {
-  changePlaces({ fixes: withLatestFix(usePlaces.getState().fixes, position) });
+  const { fixes } = usePlaces.getState();
+  const hasMoved = !fixes[0] || !isSamePlace(fixes[0], position);
+  if (hasMoved) changePlaces({ fixes: withLatestFix(fixes, position) });
 }

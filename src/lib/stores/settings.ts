@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 
 import { preferredLanguage } from '../language';
 import { CURRENT } from '../places/favourites';
-import { SETTINGS_FORMAT, type Settings } from '../storage/userFormats';
+import { SETTINGS_ROW, type Settings } from '../storage/userFormats';
 
 import { createSavedStore } from './savedStore';
 
@@ -22,7 +22,7 @@ export const {
   useStore: useSettings,
   load: loadSettings,
   update: changeSettings,
-} = createSavedStore('sabo/settings', SETTINGS_FORMAT, withDefaults, UNTIL_LOADED);
+} = createSavedStore(SETTINGS_ROW, withDefaults, UNTIL_LOADED);
 
 /** Having a place is what ends the first launch. */
 export function activatePlace(activePlaceId: string): void {

@@ -1,21 +1,26 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { NothingSavedForPlace } from '@/components/places/emptyScreens';
+import { NothingSaved } from '@/components/layout/dataStates';
+import { Pill } from '@/components/layout/Pill';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { StatusPill } from '@/components/layout/StatusPill';
+import { usePullToRefresh } from '@/components/layout/usePullToRefresh';
+import { LastLocationNotice } from '@/components/location/locationNotices';
+import { Scene } from '@/components/scene/Scene';
 import { commonStyles } from '@/components/ui/commonStyles';
 import { Icon } from '@/components/ui/Icon';
+import { HAS_NATIVE_DRIVER } from '@/components/ui/nativeDriver';
 import { Text } from '@/components/ui/Text';
 import { colors, size, space } from '@/constants/theme';
 import { useLocale } from '@/lib/hooks/useLocale';
 import { usePlaceRefresh } from '@/lib/hooks/usePlaceRefresh';
 import type { PlaceQuery } from '@/lib/hooks/useSavedQuery';
+import { isAbroad } from '@/lib/places/abroad';
+import { NEUTRAL_SKY } from '@/lib/weather/sky';
 import { TASHKENT, type Zone } from '@/lib/zone';
-
-import { Pill } from './Pill';
-import { StatusPill } from './StatusPill';
-import { usePullToRefresh } from './usePullToRefresh';
 
 interface Props {
   query: PlaceQuery<{ fetchedAt: number; zone: Zone }>;
@@ -27,17 +32,20 @@ interface Props {
 export function PlaceScreen({ query, skeleton, children }: Props): ReactElement {
   const { t, format } = useLocale();
   const { top } = useSafeAreaInsets();
-  const [barHeight, setBarHeight] = useState(size.touch + 2 * space.sm);
+  const [barHeight, setBarHeight] = useState(size.touch + 2 * space.xs);
   const [scrolled] = useState(() => new Animated.Value(0));
   const refresh = usePlaceRefresh(query);
   const refreshControl = usePullToRefresh(refresh, top + barHeight);
 
   const name = format.placeName(query.place);
-  const withoutData = query.isOffline ? <NothingSavedForPlace query={query} /> : skeleton;
+  const withoutData = query.isOffline ? <NothingSavedHere query={query} /> : skeleton;
   const opacity = scrolled.interpolate({
     inputRange: [0, size.touch],
     outputRange: [0, 1],
     extrapolate: 'clamp',
+  });
+  const onScroll = Animated.event([{ nativeEvent: { contentOffset: { y: scrolled } } }], {
+    useNativeDriver: HAS_NATIVE_DRIVER,
   });
 
   return (
@@ -46,7 +54,9 @@ export function PlaceScreen({ query, skeleton, children }: Props): ReactElement 
         <Animated.View style={[StyleSheet.absoluteFill, styles.backing, { opacity }]} />
         <View
           style={[commonStyles.spread, styles.bar]}
-          onLayout={({ nativeEvent }) => setBarHeight((last) => nativeEvent.layout.height || last)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            layout.height > 0 && setBarHeight(layout.height)
+          }
         >
           <Pill label={t('places.change', { name })} onPress={() => router.navigate('/locations')}>
             <Icon name="location" size={16} />
@@ -56,22 +66,32 @@ export function PlaceScreen({ query, skeleton, children }: Props): ReactElement 
           <StatusPill query={query} zone={query.data?.zone ?? TASHKENT} onRefresh={refresh} />
         </View>
       </View>
-      <ScrollView
+      <ScrollScreen
+        paddingTop={top + barHeight}
+        paddingBottom={space.gap}
         refreshControl={refreshControl}
-        onScroll={({ nativeEvent }) => scrolled.setValue(nativeEvent.contentOffset.y)}
-        scrollEventThrottle={16}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={[styles.content, { paddingTop: top + barHeight }]}
+        onScroll={onScroll}
       >
         {query.data ? children : withoutData}
-      </ScrollView>
+      </ScrollScreen>
     </View>
+  );
+}
+
+function NothingSavedHere({ query }: { query: PlaceQuery<unknown> }): ReactElement {
+  return (
+    <>
+      <Scene sky={NEUTRAL_SKY} isAbroad={isAbroad(query.place)} />
+      <NothingSaved query={query} />
+      <View style={commonStyles.stack}>
+        <LastLocationNotice />
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 2 },
   backing: { backgroundColor: colors.ground },
-  bar: { paddingHorizontal: space.edge, paddingVertical: space.sm },
-  content: { gap: space.gap, paddingBottom: space.gap },
+  bar: { paddingHorizontal: space.edge, paddingVertical: space.xs },
 });

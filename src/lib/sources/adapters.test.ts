@@ -3,7 +3,11 @@ import { AFTERNOON, town } from '../../../test/support/storedRows';
 import { daysFrom, hourAt, lastStoredHour } from '../weather/outlook';
 import { localTime } from '../zone';
 
-import { fetchAir, fetchForecast, fetchLastYear, fetchRates, searchPlaces } from './requests';
+import { fetchAir } from './air';
+import { fetchForecast } from './forecast';
+import { fetchLastYear } from './lastYear';
+import { searchPlaces } from './placeSearch';
+import { fetchRates } from './rates';
 
 const SAMARKAND = town('Samarkand');
 
@@ -87,6 +91,7 @@ describe('the forecast', () => {
 
 test.each([
   ['a null', ({ daily }) => (daily.temperature_2m_min = [null])],
+  ['a high below the low', ({ daily }) => (daily.temperature_2m_min = [60])],
   ['another day', ({ daily }) => (daily.time[0] += 86_400)],
 ])('last year fails on %s', async (_, change) => {
   provideWith(change);
@@ -104,6 +109,36 @@ test('negative or absent air values are missing, and the others stay', async () 
     concentration: { pm10: null, pm25: expect.any(Number) },
     subIndex: { o3: null },
   });
+});
+
+test('impossible air values are missing', async () => {
+  provideWith(({ hourly }) => {
+    hourly.uv_index[0] = 9999;
+    hourly.us_aqi[0] = 999_999;
+  });
+  expect((await fetchAir(SAMARKAND)).hours[0]).toMatchObject({ aqi: null, uv: null });
+});
+
+test.each([
+  ['only nulls', (values, name) => (name === 'time' ? values : values.fill(null))],
+  [
+    'last month’s hours',
+    (values, name) => (name === 'time' ? values.map((time) => time - 30 * 86_400) : values),
+  ],
+])('an air answer with %s fails', async (_, change) => {
+  provideWith(({ hourly }) =>
+    Object.keys(hourly).forEach((name) => (hourly[name] = change(hourly[name], name))),
+  );
+  await expect(fetchAir(SAMARKAND)).rejects.toThrow(/hours/);
+});
+
+test.each([
+  [429, '120', 120_000],
+  [503, new Date(AFTERNOON + 60_000).toUTCString(), 60_000],
+  [429, undefined, 0],
+])('status %d with Retry-After %s asks for a wait of %d ms', async (status, header, retryAfter) => {
+  provide(() => status, { 'retry-after': header });
+  await expect(fetchRates()).rejects.toMatchObject({ retryAfter });
 });
 
 describe('place search', () => {
@@ -151,10 +186,18 @@ describe('the bank’s list', () => {
     });
   });
 
-  test.each(['', '0.00', 'NaN', null])('loses only the row whose rate is %j', async (Rate) => {
-    provideWith((rows) => rows.unshift({ ...rupiah, Ccy: 'BGN', Rate }));
-    expect((await fetchRates()).rows).toHaveLength(74);
+  test('fails when all rates but one are blank', async () => {
+    provideWith((rows) => rows.slice(1).forEach((row) => (row.Rate = '')));
+    await expect(fetchRates()).rejects.toThrow('Most rows');
   });
+
+  test.each(['', '0.00', '0.004', '1e21', '1'.padEnd(22, '0'), 'NaN', null])(
+    'loses only the row whose rate is %j',
+    async (Rate) => {
+      provideWith((rows) => rows.unshift({ ...rupiah, Ccy: 'BGN', Rate }));
+      expect((await fetchRates()).rows).toHaveLength(74);
+    },
+  );
 
   test('keeps a rate whose change is empty, with the change unknown', async () => {
     provide(() => [{ ...rupiah, Diff: '' }]);

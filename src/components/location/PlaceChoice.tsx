@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { ScrollIntoView } from '@/components/layout/ScrollScreen';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useLocale } from '@/lib/hooks/useLocale';
 import { useLocationRequest, useSilentFix } from '@/lib/hooks/useLocation';
 import { CURRENT } from '@/lib/places/favourites';
 import { activatePlace } from '@/lib/stores/settings';
@@ -9,16 +13,22 @@ import { LocateButton, PickPlaceButton } from './placeButtons';
 
 /** The two ways to get a first place, and why the first of them failed, if it did. */
 export function PlaceChoice(): ReactElement {
+  const { t } = useLocale();
   const { request, isLocating, problem: askedProblem } = useLocationRequest();
   const silentProblem = useSilentFix();
   const problem = askedProblem ?? silentProblem;
 
+  // A permission that nobody asked for needs no excuse.
+  const hasFailed = problem !== undefined && problem !== 'lapsed';
+
   return (
-    <>
-      {/* A permission that nobody asked for needs no excuse. */}
-      {problem && problem !== 'lapsed' && <LocationProblemNotice problem={problem} />}
+    <ScrollIntoView isEnabled={hasFailed} style={{ gap: space.gap }}>
+      {hasFailed && <LocationProblemNotice problem={problem} />}
       <LocateButton isLocating={isLocating} onPress={() => request(() => activatePlace(CURRENT))} />
       <PickPlaceButton />
-    </>
+      <Text size="small" color="muted" centered>
+        {t('location.purpose')}
+      </Text>
+    </ScrollIntoView>
   );
 }

@@ -1,0 +1,4 @@
+/** How much the user has enlarged text. */
+export function systemTextScale(fontScale: number): number {
+  return fontScale;
+}

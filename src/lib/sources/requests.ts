@@ -1,5 +1,0 @@
-export { fetchAir } from './air';
-export { fetchForecast } from './forecast';
-export { fetchLastYear } from './lastYear';
-export { searchPlaces } from './placeSearch';
-export { fetchRates } from './rates';
