@@ -3,7 +3,7 @@ export const fontFiles = {
   'Inter-Regular': require('@assets/fonts/Inter-Regular.ttf'),
   'Inter-SemiBold': require('@assets/fonts/Inter-SemiBold.ttf'),
   Icons: require('@assets/fonts/Icons.ttf'),
-  WindIcon: require('@assets/fonts/WindIcon.ttf'),
+  WeatherIcons: require('@assets/fonts/WeatherIcons.otf'),
 };
 
 /** One family per weight: Android ignores `fontWeight` on a font loaded by name. */
@@ -12,7 +12,7 @@ export const fonts = {
   regular: 'Inter-Regular',
   bold: 'Inter-SemiBold',
   icons: 'Icons',
-  windIcon: 'WindIcon',
+  weatherIcons: 'WeatherIcons',
 } as const satisfies Record<string, keyof typeof fontFiles>;
 
 /** `maxScale` limits growth under large-text settings, most of all for what is large already. */

@@ -28,9 +28,14 @@ export function yearBefore(date: IsoDate): IsoDate {
   return toIsoDate(subYears(parseISO(date), 1));
 }
 
+/** 1 is January. */
+export function monthOf(date: IsoDate): number {
+  return Number(date.slice(5, 7));
+}
+
 /** 0 is Sunday. */
 export function weekdayOf(date: IsoDate): number {
-  return parseISO(date).getDay();
+  return new Date(date).getUTCDay();
 }
 
 /** False for a stamp in the future too, which only a wrong clock can have made. */

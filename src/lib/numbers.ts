@@ -27,6 +27,13 @@ export function highest(measures: Measure[]): Measure {
   return rangeOf(measures)?.max ?? null;
 }
 
+/** The first item with the highest measure; undefined when none has one. */
+export function highestBy<T>(items: readonly T[], measureOf: (item: T) => Measure): T | undefined {
+  const measures = items.map(measureOf);
+  const top = highest(measures);
+  return top === null ? undefined : items[measures.indexOf(top)];
+}
+
 /** Where a value lies in a range, from 0 to 1; the middle when the range is a single point. */
 export function shareOf(value: number, { min, max }: Range): number {
   return max === min ? 0.5 : Math.min(1, Math.max(0, (value - min) / (max - min)));

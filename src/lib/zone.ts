@@ -40,9 +40,14 @@ export function localTime(time: number, zone: Zone): string {
   return new Date(wallClock(time, zone)).toISOString().slice(11, 16);
 }
 
+/** The end of a span: midnight is `24:00` of the day that it ends. */
+export function localEndTime(time: number, zone: Zone): string {
+  return localTime(time, zone).replace('00:00', '24:00');
+}
+
 /** As `07:00–10:00`. */
 export function localTimeSpan({ from, to }: { from: number; to: number }, zone: Zone): string {
-  return `${localTime(from, zone)}–${localTime(to, zone)}`;
+  return `${localTime(from, zone)}–${localEndTime(to, zone)}`;
 }
 
 export function localHour(time: number, zone: Zone): number {

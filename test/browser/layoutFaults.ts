@@ -44,7 +44,9 @@ export function layoutFaults() {
     'button, input, [role=tab], [role=radio], [role=link]',
   )) {
     const { width, height } = control.getBoundingClientRect();
-    if (isShown(control) && Math.min(width, height) < 47.5)
+    // A link within a sentence is as tall as its line.
+    const isInline = getComputedStyle(control).display === 'inline';
+    if (isShown(control) && !isInline && Math.min(width, height) < 47.5)
       faults.push(`small: ${control.ariaLabel}`);
   }
   return [...new Set(faults)];

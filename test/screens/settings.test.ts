@@ -71,6 +71,7 @@ test('clearing the cache asks first, and a no deletes nothing', async () => {
 
 test('About links each source', async () => {
   await launch({ rows: userRows([]), path: '/settings' });
-  await tap(/^GeoNames, .*CC BY 4.0/);
+  expect(screen.getAllByRole('link')).toHaveLength(7);
+  await tap('GeoNames');
   expect(Linking.openURL).toHaveBeenCalledWith('https://www.geonames.org/');
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Page } from '@/components/layout/Page';
-import { AboutSections } from '@/components/settings/AboutSections';
+import { AboutSection } from '@/components/settings/AboutSection';
 import { LanguageSection } from '@/components/settings/LanguageSection';
 import { StorageSection } from '@/components/settings/StorageSection';
 import { UnitSection } from '@/components/settings/UnitSection';
@@ -22,7 +22,7 @@ export default function SettingsTab(): ReactElement {
         <LanguageSection caption={t('settings.language')} />
         <UnitSection />
         <StorageSection />
-        <AboutSections />
+        <AboutSection />
       </ScrollView>
     </Page>
   );

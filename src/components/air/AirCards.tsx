@@ -11,13 +11,14 @@ import { pastVerdictOf, verdictOf } from '@/lib/air/verdict';
 import { useAirMoment } from '@/lib/hooks/useAir';
 import type { Place } from '@/lib/places/types';
 
+import { AirAdvice } from './AirAdvice';
 import { AirCredit } from './AirCredit';
-import { AqiCard } from './AqiCard';
 import { ComingDaysCard } from './ComingDaysCard';
 import { airSwatch } from './levelStyles';
 import { NextHoursCard } from './NextHoursCard';
 import { PollutantsCard } from './PollutantsCard';
 import { UvCard } from './UvCard';
+import { VerdictCard } from './VerdictCard';
 
 interface Props {
   place: Place;
@@ -31,14 +32,16 @@ export function AirCards({ place, series }: Props): ReactElement | null {
 
   const { isOutOfDate } = moment;
   const verdict = isOutOfDate ? pastVerdictOf(moment) : verdictOf(moment);
-  const tint = airSwatch(verdict.leadingIndex).fill;
+  const tint = airSwatch(isOutOfDate ? null : verdict.lead.index).fill;
 
   return (
     <View style={commonStyles.stack}>
       <LinearGradient colors={[tint, colors.ground]} locations={[0.55, 1]} style={styles.tint} />
       {isOutOfDate && <OutOfDate lastHour={moment.hour.time} zone={moment.zone} />}
       <LastLocationNotice />
-      <AqiCard verdict={verdict} />
+      <VerdictCard verdict={verdict}>
+        {!isOutOfDate && <AirAdvice place={place} moment={moment} verdict={verdict} />}
+      </VerdictCard>
       <PollutantsCard moment={moment} />
       <UvCard moment={moment} />
       {!isOutOfDate && <NextHoursCard moment={moment} />}

@@ -1,31 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { commonStyles } from '@/components/ui/commonStyles';
-import { CreditLink } from '@/components/ui/CreditLink';
+import { RichText } from '@/components/ui/RichText';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { useLocale } from '@/lib/hooks/useLocale';
 
 export function AirCredit(): ReactElement {
-  const { t } = useLocale();
   return (
-    <View style={styles.credit}>
-      <Text size="caption" color="muted">
-        {t('air.caveat')}
-      </Text>
-      <View style={[commonStyles.spread, styles.links]}>
-        <Text size="caption" color="muted">
-          {t('air.dataBy')}
-        </Text>
-        <CreditLink source="openMeteo" />
-        <CreditLink source="cams" />
-      </View>
-    </View>
+    <Text size="small" color="muted" style={styles.credit}>
+      <RichText text="air.caveat" />
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  credit: { paddingHorizontal: space.xs },
-  links: { justifyContent: 'flex-start' },
+  credit: { paddingHorizontal: space.xs, paddingBottom: space.edge },
 });

@@ -5,50 +5,75 @@ import { AccessibleGroup } from '@/components/ui/AccessibleGroup';
 import { Card } from '@/components/ui/Card';
 import { commonStyles } from '@/components/ui/commonStyles';
 import { Text } from '@/components/ui/Text';
-import { useLayout } from '@/components/ui/useLayout';
-import { comingDays } from '@/lib/air/ahead';
+import { space } from '@/constants/theme';
+import { comingDays, type AirDay } from '@/lib/air/ahead';
 import type { AirMoment } from '@/lib/air/types';
+import type { IsoDate } from '@/lib/calendar';
 import { useToday } from '@/lib/hooks/useClock';
 import { useLocale } from '@/lib/hooks/useLocale';
+import { localTimeSpan, type Zone } from '@/lib/zone';
 
-import { LevelBadge } from './LevelBadge';
+import { painted } from './LevelBadge';
 import { airLevelName, airSwatch } from './levelStyles';
 
+const AXIS = ['00', '06', '12', '18', '24'];
+
 export function ComingDaysCard({ moment }: { moment: AirMoment }): ReactElement | null {
-  const { t, format } = useLocale();
-  const { textScale } = useLayout();
-  const days = comingDays(moment, useToday(moment.zone));
+  const { t } = useLocale();
+  const today = useToday(moment.zone);
+  const days = comingDays(moment, today);
   if (days.length === 0) return null;
 
   return (
-    <Card icon="calendar-outline" title={t('air.comingDays')} aside={t('air.highestAqi')}>
-      {days.map(({ date, aqi }) => (
-        <AccessibleGroup
-          key={date}
-          label={[
-            format.weekday(date, 'long'),
-            format.day(date),
-            airLevelName(t, aqi),
-            format.whole(aqi),
-          ]}
-          style={[commonStyles.spread, commonStyles.ruled]}
-        >
-          <View style={{ width: 60 * textScale }}>
-            <Text bold>{format.weekday(date, 'short')}</Text>
-            <Text size="caption" color="muted">
-              {format.day(date)}
-            </Text>
-          </View>
-          <LevelBadge swatch={airSwatch(aqi)}>{airLevelName(t, aqi, 'short')}</LevelBadge>
-          <Text bold tabular style={styles.index}>
-            {format.whole(aqi)}
-          </Text>
-        </AccessibleGroup>
+    <Card icon="calendar-outline" title={t('air.comingDays')} aside={t('air.worstHours')}>
+      {days.map((day) => (
+        <DayRow key={day.date} day={day} today={today} zone={moment.zone} />
       ))}
+      <View aria-hidden style={commonStyles.spread}>
+        {AXIS.map((hour) => (
+          <Text key={hour} size="fixed" color="muted">
+            {hour}
+          </Text>
+        ))}
+      </View>
     </Card>
   );
 }
 
+interface RowProps {
+  day: AirDay;
+  today: IsoDate;
+  zone: Zone;
+}
+
+function DayRow({ day: { date, hours, worst, worstSpan }, today, zone }: RowProps): ReactElement {
+  const { t, format } = useLocale();
+  const when = worstSpan ? localTimeSpan(worstSpan, zone) : t('air.allDay');
+  return (
+    <AccessibleGroup
+      label={[format.dayName(date, today, 'long'), airLevelName(t, worst), when]}
+      style={[commonStyles.ruled, styles.day]}
+    >
+      <View style={commonStyles.spread}>
+        <Text bold>{format.dayName(date, today, 'short')}</Text>
+        <Text size="small">
+          {airLevelName(t, worst, 'Shortest')}{' '}
+          <Text size="small" color="muted">
+            {when}
+          </Text>
+        </Text>
+      </View>
+      <View style={styles.hours}>
+        {hours.map(({ time, index }) => (
+          <View key={time} style={[styles.hour, painted(airSwatch(index))]} />
+        ))}
+      </View>
+    </AccessibleGroup>
+  );
+}
+
 const styles = StyleSheet.create({
-  index: { marginLeft: 'auto' },
+  day: { gap: space.xs + space.xxs },
+  hours: { flexDirection: 'row', gap: space.xxs },
+  hour: { flex: 1, height: 11, borderRadius: 3 },
 });

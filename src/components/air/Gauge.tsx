@@ -6,9 +6,9 @@ import { AccessibleGroup } from '@/components/ui/AccessibleGroup';
 import { useEntrance } from '@/components/ui/motion';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, space, swatches } from '@/constants/theme';
-import { AIR_LEVELS, gaugePosition } from '@/lib/air/levels';
+import { AIR_LEVELS, airLevel, gaugePosition } from '@/lib/air/levels';
+import type { Figure } from '@/lib/air/verdict';
 import { useLocale } from '@/lib/hooks/useLocale';
-import type { Measure } from '@/lib/numbers';
 
 import { AIR_SWATCHES, airLevelName } from './levelStyles';
 
@@ -38,8 +38,8 @@ function bandPath(band: number): string {
   );
 }
 
-function Marker({ aqi }: { aqi: number }): ReactElement {
-  const outputRange = [0, gaugePosition(aqi)].map((position) => `${angleAt(position)}deg`);
+function Marker({ index }: { index: number }): ReactElement {
+  const outputRange = [0, gaugePosition(index)].map((position) => `${angleAt(position)}deg`);
   const rotate = useEntrance(450).interpolate({ inputRange: [0, 1], outputRange });
   return (
     <Animated.View testID="gauge-marker" style={[styles.dial, { transform: [{ rotate }] }]}>
@@ -48,36 +48,41 @@ function Marker({ aqi }: { aqi: number }): ReactElement {
   );
 }
 
-export function Gauge({ aqi }: { aqi: Measure }): ReactElement {
+export function Gauge({ figure: { kind, index } }: { figure: Figure }): ReactElement {
   const { t, format } = useLocale();
-  const number = format.whole(aqi);
+  const number = format.whole(index);
   return (
     <AccessibleGroup
-      label={[t('air.index'), aqi !== null && number, airLevelName(t, aqi)]}
+      label={[
+        t('air.index'),
+        t(`air.scale.${kind}`),
+        index !== null && number,
+        airLevelName(t, index),
+      ]}
       style={styles.gauge}
     >
       <View aria-hidden style={styles.dial}>
         <Svg width={SIZE} height={SIZE}>
           {AIR_LEVELS.map((level, band) => {
-            const { fill, outline } = aqi === null ? swatches.grey : AIR_SWATCHES[level];
+            const { fill, outline } = index === null ? swatches.grey : AIR_SWATCHES[level];
             return (
               <Path
                 key={level}
                 d={bandPath(band)}
                 fill={fill}
-                stroke={outline}
+                stroke={level === airLevel(index) ? outline : fill}
                 strokeLinejoin="round"
               />
             );
           })}
         </Svg>
       </View>
-      {aqi !== null && <Marker aqi={aqi} />}
+      {index !== null && <Marker index={index} />}
       <Text testID="aqi" size={number.length > 3 ? 'title' : 'gauge'} maxScale={1} bold>
         {number}
       </Text>
       <Text size="fixed" color="muted">
-        {t('air.scale')}
+        {t(`air.scale.${kind}`)}
       </Text>
     </AccessibleGroup>
   );

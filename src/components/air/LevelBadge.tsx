@@ -33,5 +33,10 @@ const styles = StyleSheet.create({
     paddingVertical: space.xxs,
     borderRadius: radius.card,
   },
-  large: { padding: space.sm, borderRadius: radius.tile },
+  large: {
+    maxWidth: '100%',
+    paddingHorizontal: space.gap,
+    paddingVertical: space.sm,
+    borderRadius: radius.tile,
+  },
 });

@@ -8,7 +8,7 @@ import { commonStyles } from '@/components/ui/commonStyles';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { periodMean, WHO_GUIDELINES } from '@/lib/air/guidelines';
-import { hourIndex, tileIndex } from '@/lib/air/indices';
+import { pollutantIndex } from '@/lib/air/hourlyIndex';
 import { hoursAround } from '@/lib/air/moment';
 import type { AirMoment, Pollutant } from '@/lib/air/types';
 import { useAir, useAirMoment } from '@/lib/hooks/useAir';
@@ -21,14 +21,11 @@ import { LevelBadge } from './LevelBadge';
 import { airLevelName, airSwatch } from './levelStyles';
 
 function barsOf(moment: AirMoment, pollutant: Pollutant): Bar[] {
-  return hoursAround(moment, -12, 12).map((hour) => {
-    const value = hour.concentration[pollutant];
-    return {
-      time: hour.time,
-      value,
-      swatch: airSwatch(value === null ? null : hourIndex(hour, pollutant)),
-    };
-  });
+  return hoursAround(moment, -12, 12).map((hour) => ({
+    time: hour.time,
+    value: hour.concentration[pollutant],
+    swatch: airSwatch(pollutantIndex({ ...moment, hour }, pollutant)),
+  }));
 }
 
 export function PollutantDetails({
@@ -44,7 +41,7 @@ export function PollutantDetails({
 
   const { hour, zone, isOutOfDate } = moment;
   const value = hour.concentration[pollutant];
-  const index = tileIndex(moment, pollutant);
+  const index = pollutantIndex(moment, pollutant);
   const { hours, limit } = WHO_GUIDELINES[pollutant];
 
   return (
@@ -58,7 +55,7 @@ export function PollutantDetails({
           <Text color="muted">{t('units.concentration')}</Text>
         </View>
         {(index !== null || value === null) && (
-          <LevelBadge swatch={airSwatch(index)}>{airLevelName(t, index, 'short')}</LevelBadge>
+          <LevelBadge swatch={airSwatch(index)}>{airLevelName(t, index, 'Short')}</LevelBadge>
         )}
       </View>
       <Panel>
@@ -67,6 +64,7 @@ export function PollutantDetails({
           bars={barsOf(moment, pollutant)}
           zone={zone}
           now={isOutOfDate ? undefined : hour.time}
+          formatValue={format.concentration}
           height={84}
           fullAt={10}
         />

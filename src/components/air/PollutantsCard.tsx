@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { TouchableGroup } from '@/components/ui/Touchable';
 import { useLayout } from '@/components/ui/useLayout';
 import { colors, radius, space } from '@/constants/theme';
-import { tileIndex } from '@/lib/air/indices';
+import { pollutantIndex } from '@/lib/air/hourlyIndex';
 import { AIR_LEVELS, severity } from '@/lib/air/levels';
 import { isGas, POLLUTANTS, type AirMoment, type Pollutant } from '@/lib/air/types';
 import { useLocale } from '@/lib/hooks/useLocale';
@@ -26,7 +26,7 @@ export function PollutantsCard({ moment }: { moment: AirMoment }): ReactElement 
   const gasColumns = isNarrow ? 2 : 4;
 
   return (
-    <Card icon="flask-outline" title={t('air.pollutants')} aside={t('air.modelEstimate')}>
+    <Card icon="flask-outline" title={t('air.pollutants')} aside={t('air.thisHour')}>
       <View style={styles.tiles}>
         <Grid columns={isCramped ? 1 : 3}>
           {SOLID_TILES.map((name) => (
@@ -53,7 +53,7 @@ interface TileProps {
 function Tile({ moment, pollutant, isSlim }: TileProps): ReactElement {
   const { t, format } = useLocale();
   const value = moment.hour.concentration[pollutant];
-  const index = tileIndex(moment, pollutant);
+  const index = pollutantIndex(moment, pollutant);
   // A value without an index has no level, which is not the same as having no data.
   const isUngraded = value !== null && index === null;
   const label = spoken(
@@ -92,7 +92,7 @@ function Tile({ moment, pollutant, isSlim }: TileProps): ReactElement {
       </View>
       {!isUngraded && (
         <Text size="caption" color={index === null ? 'muted' : 'text'}>
-          {airLevelName(t, index, 'shortest')}
+          {airLevelName(t, index, 'Shortest')}
         </Text>
       )}
     </TouchableGroup>

@@ -33,10 +33,10 @@ export function uvSwatch(uv: Measure): Swatch {
 }
 
 /** Only "Unhealthy for sensitive groups" is long enough to need shorter forms. */
-export function airLevelName(t: TFunction, index: Measure, length?: 'short' | 'shortest'): string {
+export function airLevelName(t: TFunction, index: Measure, length?: 'Short' | 'Shortest'): string {
   const level = airLevel(index);
-  if (level === 'sensitive' && length) return t(`airLevels.sensitive.${length}`);
-  return level ? t(`airLevels.${level}.name`) : t('common.noData');
+  if (level === 'sensitive' && length) return t(`airLevels.sensitive${length}`);
+  return level ? t(`airLevels.${level}`) : t('common.noData');
 }
 
 export function uvLevelName(t: TFunction, uv: Measure): string {

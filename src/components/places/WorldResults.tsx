@@ -30,7 +30,7 @@ export function WorldResults({
       renderRow={(place) => <PlaceOption place={place} withArea onPick={onPick} />}
       ListEmptyComponent={<NoResults search={search} />}
       ListFooterComponent={
-        places.length > 0 ? <CreditLink source="openMeteo" wording={t('search.credit')} /> : null
+        places.length > 0 ? <CreditLink source="openMeteo" label={t('search.credit')} /> : null
       }
     />
   );

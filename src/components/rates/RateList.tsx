@@ -38,7 +38,7 @@ export function RateList({ rows, query, onRefresh }: Props): ReactElement {
       ListEmptyComponent={
         <EmptyState icon="search" title={t('common.nothingFound')} text={t('rates.noMatch')} />
       }
-      ListFooterComponent={<CreditLink source="bank" />}
+      ListFooterComponent={<CreditLink source="bank" label={t('rates.bank')} />}
     />
   );
 }

@@ -21,7 +21,7 @@ export function RatesHeader({ query }: { query: SavedQuery<RateSet> }): ReactEle
       </View>
       <View style={commonStyles.spread}>
         <Text size="small" color="muted">
-          {t('credits.bank.name')}
+          {t('rates.bank')}
         </Text>
         {query.data && (
           <Text size="small" bold>

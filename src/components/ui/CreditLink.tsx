@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
-import { useLocale } from '@/lib/hooks/useLocale';
 import { CREDIT_LINKS, type Credited } from '@/lib/sources/credits';
 
 import { Text } from './Text';
@@ -11,15 +10,7 @@ export function openCredit(source: Credited): void {
   void Linking.openURL(CREDIT_LINKS[source]);
 }
 
-export function CreditLink({
-  source,
-  wording,
-}: {
-  source: Credited;
-  wording?: string;
-}): ReactElement {
-  const { t } = useLocale();
-  const label = wording ?? t(`credits.${source}.name`);
+export function CreditLink({ source, label }: { source: Credited; label: string }): ReactElement {
   return (
     <Touchable role="link" label={label} onPress={() => openCredit(source)} style={styles.link}>
       <Text size="caption" color="muted" centered style={styles.underlined}>

@@ -5,6 +5,8 @@ import { colors, type ColorName } from '@/constants/theme';
 import { fonts } from '@/constants/typography';
 import glyphs from '@assets/fonts/icons.json';
 
+import { useLayout } from './useLayout';
+
 /** To add one, name it in `scripts/build-fonts.mts` and run that script. */
 export type IconName = keyof typeof glyphs;
 
@@ -16,7 +18,8 @@ interface Props {
 
 /** Decoration only: the control or text beside it carries the spoken name. */
 export function Icon({ name, size = 18, color = 'text' }: Props): ReactElement {
-  const look = { fontSize: size, lineHeight: size, width: size, color: colors[color] };
+  const side = size * useLayout().iconScale;
+  const look = { fontSize: side, lineHeight: side, width: side, color: colors[color] };
   return (
     <Text aria-hidden selectable={false} allowFontScaling={false} style={[fontOf(name), look]}>
       {String.fromCodePoint(glyphs[name])}
@@ -34,10 +37,10 @@ export function InlineIcon({ name }: { name: IconName }): ReactElement {
 }
 
 function fontOf(name: IconName): TextStyle {
-  return name === 'wind' ? styles.wind : styles.ionicons;
+  return name.startsWith('weather-') ? styles.weather : styles.ionicons;
 }
 
 const styles = StyleSheet.create({
   ionicons: { fontFamily: fonts.icons, includeFontPadding: false },
-  wind: { fontFamily: fonts.windIcon, includeFontPadding: false },
+  weather: { fontFamily: fonts.weatherIcons, includeFontPadding: false },
 });

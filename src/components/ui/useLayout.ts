@@ -11,6 +11,8 @@ export interface Layout {
   width: number;
   /** How much the user has enlarged text. A width that holds text must grow by it. */
   textScale: number;
+  /** Icons grow with the text, but less, to leave it room. */
+  iconScale: number;
   /** A small phone, or slightly enlarged text. */
   isNarrow: boolean;
   /** Text so large that things side by side must stack. */
@@ -23,6 +25,7 @@ function layoutOf({ width: windowWidth, fontScale }: ScaledSize): Layout {
   return {
     width,
     textScale,
+    iconScale: (1 + textScale) / 2,
     isNarrow: width / textScale < 375,
     isCramped: width / textScale < 310,
   };

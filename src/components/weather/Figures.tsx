@@ -36,18 +36,16 @@ function AirFigures({ place }: { place: Place }): ReactElement {
   const moment = useAirMoment(isSamePlace(air.place, place) ? air.data : undefined);
   const now = moment?.isOutOfDate ? undefined : moment;
   const verdict = now && verdictOf(now);
-  const aqi = verdict?.aqi ?? null;
-  const isWorse = verdict?.trend === 'worse';
+  const { kind = 'aqi', index = null } = verdict?.lead ?? {};
   const uv = now?.hour.uv ?? null;
 
   return (
     <>
       <Figure
         leadsTo="/air"
-        value={t('air.figure', { value: format.whole(aqi) })}
-        caption={isWorse ? t('air.worse') : airLevelName(t, aqi, 'short')}
-        detail={isWorse ? airLevelName(t, verdict.leadingIndex, 'short') : undefined}
-        swatch={airSwatch(verdict?.leadingIndex ?? null)}
+        value={t(`air.figure.${kind}`, { value: format.whole(index) })}
+        caption={airLevelName(t, index, 'Short')}
+        swatch={airSwatch(index)}
       />
       <Figure
         leadsTo="/air"

@@ -55,9 +55,9 @@ export function HourCell({ hour, title, isNow, width, lift }: Props): ReactEleme
         {format.temperature(hour.temp)}
       </Text>
       <Text size="caption" color="muted" centered>
-        <InlineIcon name="wind" />
+        <InlineIcon name="weather-wind" />
         {` ${format.speed(hour.windKmh)}\n`}
-        <InlineIcon name="water-outline" />
+        <InlineIcon name="weather-humidity" />
         {` ${format.percent(hour.humidity)}`}
       </Text>
     </AccessibleGroup>

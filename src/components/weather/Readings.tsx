@@ -14,8 +14,8 @@ export function Readings({ weather }: { weather: Weather }): ReactElement {
   const { t, format } = useLocale();
   const { isNarrow, isCramped } = useLayout();
   const readings = [
-    ['wind', t('weather.wind'), format.wind(weather.windKmh)],
-    ['water-outline', t('weather.humidity'), format.percent(weather.humidity)],
+    ['weather-wind', t('weather.wind'), format.wind(weather.windKmh)],
+    ['weather-humidity', t('weather.humidity'), format.percent(weather.humidity)],
     ['thermometer-outline', t('weather.feelsLike'), format.temperature(weather.feelsLike)],
   ] as const;
 

@@ -46,7 +46,7 @@ export function WeatherCards({ place, forecast }: Props): ReactElement | null {
         <Figures place={place} />
         {currentHour && day && <LastYearCard place={place} today={day} />}
         {currentHour && <OutlookCard forecast={forecast} today={date} />}
-        <CreditLink source="openMeteo" wording={t('weather.credit')} />
+        <CreditLink source="openMeteo" label={t('weather.credit')} />
       </View>
     </>
   );

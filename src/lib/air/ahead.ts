@@ -1,82 +1,91 @@
 import { HOUR, type IsoDate } from '../calendar';
-import { highest, isPresent, rangeOf, sum, type Measure } from '../numbers';
+import { highest, highestBy, isPresent, sum, type Measure } from '../numbers';
+import { spellsOf, type Span } from '../spells';
 import { hoursOn, localDate, localHour, type Zone } from '../zone';
 
-import { hourIndex } from './indices';
-import { AQI_BANDS } from './levels';
-import { hoursAround } from './moment';
-import { PARTICLES, type AirMoment } from './types';
+import { indexedHours, type IndexedHour } from './hourlyIndex';
+import { isAbove, severity } from './levels';
+import type { AirMoment } from './types';
 
-export interface ScoredHour {
-  time: number;
-  score: Measure;
-}
-
-interface Stretch {
-  from: number;
-  to: number;
-  mean: number;
-}
-
-export type BestHours = { kind: 'steady' } | ({ kind: 'cleanest' | 'leastPolluted' } & Stretch);
+export type BestHours =
+  { kind: 'steady' } | { kind: 'cleanest' | 'leastPolluted'; from: number; to: number };
 
 export interface AirDay {
   date: IsoDate;
-  aqi: number;
+  hours: IndexedHour[];
+  worst: Measure;
+  /** The longest run at the worst level; null when that is the whole day. */
+  worstSpan: Span | null;
 }
 
-const STRETCH_HOURS = 3;
+const WARNING_HOURS = 6;
+const WINDOW_HOURS = 3;
 const WAKING_HOURS = { from: 6, to: 22 };
-const NOTICEABLE_DIFFERENCE = 10;
 const HOURS_TO_JUDGE_A_DAY = 18;
 
-/** Not the provider's AQI, which trails the air and would pick the wrong hours. */
-function scoreOf(moment: AirMoment): Measure {
-  const particles = PARTICLES.map((particle) => hourIndex(moment.hour, particle));
-  if (particles.includes(null)) return null;
-  const { no2, so2 } = moment.hour.subIndex;
-  // Ozone and CO are 8-hour means, so the ones centred on this hour come 4 hours later.
-  const slowGases = hoursAround(moment, 4, 4).flatMap(({ subIndex }) => [subIndex.o3, subIndex.co]);
-  return highest([...particles, no2, so2, ...slowGases]);
+function knownIndices(hours: IndexedHour[]): number[] {
+  return hours.map(({ index }) => index).filter(isPresent);
 }
 
-export function next24Hours(moment: AirMoment): ScoredHour[] {
-  return hoursAround(moment, 0, 23).map((hour) => ({
-    time: hour.time,
-    score: scoreOf({ ...moment, hour }),
-  }));
+/** The first hour soon that is bad, and a level above both the lead and the present hour. */
+export function worsening([now, ...later]: IndexedHour[], lead: Measure): IndexedHour | undefined {
+  const present = Math.max(severity(lead), severity(now?.index ?? null));
+  return later
+    .slice(0, WARNING_HOURS)
+    .find(({ index }) => isAbove('moderate', index) && severity(index) > present);
 }
 
-function wakingStretches(hours: ScoredHour[], zone: Zone): Stretch[] {
-  return hours.flatMap(({ time }, position) => {
-    const start = localHour(time, zone);
-    const scores = hours
-      .slice(position, position + STRETCH_HOURS)
-      .map(({ score }) => score)
-      .filter(isPresent);
-    const isAwake = start >= WAKING_HOURS.from && start + STRETCH_HOURS <= WAKING_HOURS.to;
-    if (!isAwake || scores.length < STRETCH_HOURS) return [];
-    return [{ from: time, to: time + STRETCH_HOURS * HOUR, mean: sum(scores) / STRETCH_HOURS }];
-  });
+/** Null for an hour with no index. */
+export function isUnhealthy(index: Measure): boolean | null {
+  return index === null ? null : isAbove('sensitive', index);
 }
 
-export function bestHours(hours: ScoredHour[], zone: Zone): BestHours | null {
-  const stretches = wakingStretches(hours, zone);
-  const means = rangeOf(stretches.map(({ mean }) => mean));
-  const best = stretches.find(({ mean }) => mean === means?.min);
-  if (!means || !best) return null;
-  if (means.max - means.min < NOTICEABLE_DIFFERENCE) return { kind: 'steady' };
-  return { kind: best.mean > AQI_BANDS.moderate.max ? 'leastPolluted' : 'cleanest', ...best };
+/** When air that is unhealthy now stops being so, if these hours tell. */
+export function easingTime(hours: IndexedHour[]): number | undefined {
+  const [spell] = spellsOf(hours, ({ index }) => isUnhealthy(index));
+  return spell && spell.from === hours[0]?.time && !spell.isOpenEnded ? spell.to : undefined;
 }
 
-export function comingDays({ hours, zone }: AirMoment, today: IsoDate): AirDay[] {
-  const dates = new Set(hours.map(({ time }) => localDate(time, zone)));
-  return [...dates]
-    .filter((date) => date > today)
-    .flatMap((date) => {
-      const known = hoursOn(date, hours, zone)
-        .map(({ aqi }) => aqi)
-        .filter(isPresent);
-      return known.length < HOURS_TO_JUDGE_A_DAY ? [] : [{ date, aqi: Math.max(...known) }];
+export function bestHours(hours: IndexedHour[], zone: Zone): BestHours | null {
+  const windows = hours
+    .map(({ time }, position) => ({
+      from: time,
+      indices: knownIndices(hours.slice(position, position + WINDOW_HOURS)),
+    }))
+    .filter(({ from, indices }) => {
+      const start = localHour(from, zone);
+      return (
+        indices.length === WINDOW_HOURS &&
+        start >= WAKING_HOURS.from &&
+        start + WINDOW_HOURS <= WAKING_HOURS.to
+      );
     });
+  const best = highestBy(windows, ({ indices }) => -sum(indices));
+  if (!best) return null;
+
+  const levels = knownIndices(hours).map(severity);
+  if (levels.length >= HOURS_TO_JUDGE_A_DAY && new Set(levels).size === 1)
+    return { kind: 'steady' };
+  const kind = isAbove('moderate', highest(best.indices)) ? 'leastPolluted' : 'cleanest';
+  return { kind, from: best.from, to: best.from + WINDOW_HOURS * HOUR };
+}
+
+function dayOf(date: IsoDate, hours: IndexedHour[]): AirDay {
+  const worst = highest(knownIndices(hours));
+  const runs = spellsOf(hours, ({ index }) => severity(index) === severity(worst), 0);
+  const longest = highestBy(runs, (run) => run.hours.length);
+  return {
+    date,
+    hours,
+    worst,
+    worstSpan: longest && longest.hours.length < hours.length ? longest : null,
+  };
+}
+
+export function comingDays(moment: AirMoment, today: IsoDate): AirDay[] {
+  const hours = indexedHours(moment);
+  return [...new Set(hours.map(({ time }) => localDate(time, moment.zone)))]
+    .filter((date) => date > today)
+    .map((date) => dayOf(date, hoursOn(date, hours, moment.zone)))
+    .filter((day) => knownIndices(day.hours).length >= HOURS_TO_JUDGE_A_DAY);
 }

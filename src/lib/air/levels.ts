@@ -29,9 +29,13 @@ export function airLevel(index: Measure): AirLevel | null {
   return index === null ? null : levelIn(AQI_BANDS, index);
 }
 
-/** An index's level as a number, from 1 (good) to 6 (hazardous). */
-export function severity(index: number): number {
-  return AIR_LEVELS.indexOf(levelIn(AQI_BANDS, index)) + 1;
+export function isAbove(level: AirLevel, index: Measure): boolean {
+  return index !== null && index > AQI_BANDS[level].max;
+}
+
+/** An index's level as a number, from 1 (good) to 6 (hazardous); 0 when it is missing. */
+export function severity(index: Measure): number {
+  return index === null ? 0 : AIR_LEVELS.indexOf(levelIn(AQI_BANDS, index)) + 1;
 }
 
 /** From 0 to 1 along six bands of equal length, clear of the edges so that no band is in doubt. */

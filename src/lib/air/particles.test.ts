@@ -2,26 +2,8 @@ import * as fc from 'fast-check';
 
 import { values } from '../../../test/support/airSeries';
 
-import { nowCast, particleIndex } from './particles';
+import { particleIndex } from './particles';
 import { PARTICLES } from './types';
-
-test.each([
-  ['50, 80, 75, 90, 82, 53, 64, 74, 21, 10, 16, 13', 17.4, 66],
-  ['34.9, 43, 50, 64.9, 69.2, 66.2, 53.7, 48.6, 49.2, 35, –, 21', 28.4, 87],
-  ['0×12', 0, 0],
-  ['9.1×12', 9.1, 51],
-  ['40×6, 50×6', 47.9, 132],
-  ['40×9, 44, 50, –', 42.8, 119],
-])('the NowCast of PM2.5 %s is %d, index %d', (hours, concentration, index) => {
-  const cast = nowCast(values(hours));
-  expect(Math.floor(cast * 10 + 1e-6) / 10).toBe(concentration);
-  expect(particleIndex('pm25', cast)).toBe(index);
-});
-
-test('there is no NowCast without two of the last three hours', () => {
-  expect(nowCast(values('34.9, 43, 50, 64.9, 69.2, 66.2, 53.7, 48.6, 49.2, 35, –, –'))).toBeNull();
-  expect(nowCast([43.3])).toBeNull();
-});
 
 test.each([
   [

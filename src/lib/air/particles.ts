@@ -1,4 +1,4 @@
-import { isPresent, rangeOf, sum, type Measure, type Range } from '../numbers';
+import type { Measure, Range } from '../numbers';
 
 import { AQI_BANDS, levelIn, type AirLevel } from './levels';
 import type { Particle } from './types';
@@ -25,10 +25,8 @@ const BREAKPOINTS: Record<Particle, Record<AirLevel, Range>> = {
 
 const STEPS_PER_UNIT: Record<Particle, number> = { pm25: 10, pm10: 1 };
 
-// Without it, the floating-point mean of twelve 9.1s would be cut to 9.0 and turn green.
+// Without it, a 9.1 that floating point holds as 9.0999… would be cut to 9.0 and turn green.
 const ROUNDING_SLACK = 1e-9;
-
-export const NOWCAST_HOURS = 12;
 
 /** Above 500 it continues the last band's line. */
 export function particleIndex(particle: Particle, concentration: Measure): Measure {
@@ -39,20 +37,4 @@ export function particleIndex(particle: Particle, concentration: Measure): Measu
   const from = BREAKPOINTS[particle][level];
   const to = AQI_BANDS[level];
   return Math.round(to.min + ((to.max - to.min) * (truncated - from.min)) / (from.max - from.min));
-}
-
-/** The EPA's NowCast: a mean that leans on the latest hours the more the air is changing. */
-export function nowCast(oldestFirst: Measure[]): Measure {
-  const latestFirst = oldestFirst.slice(-NOWCAST_HOURS).reverse();
-  const range = rangeOf(latestFirst);
-  if (!range || latestFirst.slice(0, 3).filter(isPresent).length < 2) return null;
-  if (range.max === 0) return 0;
-
-  const decay = Math.max(0.5, range.min / range.max);
-  const terms = latestFirst.flatMap((value, age) =>
-    value === null ? [] : [{ value, weight: decay ** age }],
-  );
-  return (
-    sum(terms.map(({ value, weight }) => value * weight)) / sum(terms.map(({ weight }) => weight))
-  );
 }

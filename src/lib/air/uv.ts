@@ -1,17 +1,24 @@
-import { HOUR, type IsoDate } from '../calendar';
-import { highest, type Measure } from '../numbers';
+import { dayAfter, type IsoDate } from '../calendar';
+import { highestBy, type Measure } from '../numbers';
+import { spellsOf, type Span } from '../spells';
 import { hoursOn, localHour } from '../zone';
 
 import type { AirHour, AirMoment } from './types';
 
 export type UvLevel = 'low' | 'moderate' | 'high' | 'veryHigh' | 'extreme';
 
-export interface UvDay {
+export interface SunnyDay {
+  kind: 'sunny';
   /** 06:00 to 18:00, and any sunny hour beyond. */
   daylight: AirHour[];
-  peak: AirHour | null;
-  protection: { from: number; to: number } | 'notNeeded' | 'unknown';
+  peak: AirHour | undefined;
+  protection: Span;
+  /** Shade and a hat are not enough in the hours that are left. */
+  isFierce: boolean;
 }
+
+export type UvOutlook =
+  SunnyDay | { kind: 'lowAllDay' | 'unknown' } | { kind: 'tomorrow'; peak: AirHour };
 
 const LEVEL_TOPS: [UvLevel, number][] = [
   ['low', 2],
@@ -33,22 +40,41 @@ export function isFierceUv(uv: Measure): boolean {
   return level === 'veryHigh' || level === 'extreme';
 }
 
-export function uvDay({ hours, zone }: AirMoment, date: IsoDate): UvDay {
-  const day = hoursOn(date, hours, zone);
-  const known = day.filter(({ uv }) => uv !== null);
-  const strong = known.filter(({ uv }) => uvLevel(uv) !== 'low');
-  const [first, last] = [strong[0], strong.at(-1)];
-  const top = highest(known.map(({ uv }) => uv));
-  // The night's zeros say nothing about a day whose midday is missing.
+/** The night's zeros say nothing about a day whose midday is missing. */
+function peakOn(date: IsoDate, { hours, zone }: AirMoment): AirHour | undefined {
+  const known = hoursOn(date, hours, zone).filter(({ uv }) => uv !== null);
   const knownHours = known.map(({ time }) => localHour(time, zone));
-  const isMiddayKnown = MIDDAY_HOURS.every((hour) => knownHours.includes(hour));
-  const withoutStrongHours = isMiddayKnown ? 'notNeeded' : 'unknown';
+  return MIDDAY_HOURS.every((hour) => knownHours.includes(hour))
+    ? highestBy(known, ({ uv }) => uv)
+    : undefined;
+}
 
-  return {
-    daylight: day.filter(
-      ({ time, uv }) => Math.abs(localHour(time, zone) - 12) <= 6 || (uv !== null && uv >= 0.5),
-    ),
-    peak: top && isMiddayKnown ? (known.find(({ uv }) => uv === top) ?? null) : null,
-    protection: first && last ? { from: first.time, to: last.time + HOUR } : withoutStrongHours,
-  };
+/** What is worth saying about the sun at this hour. */
+export function uvOutlook(moment: AirMoment, today: IsoDate): UvOutlook {
+  const { hours, hour, zone } = moment;
+  const day = hoursOn(today, hours, zone);
+  const isLeft = ({ time }: AirHour): boolean => time >= hour.time;
+  const isLit = ({ uv }: AirHour): boolean => uv !== null && uv >= 0.5;
+  const peak = peakOn(today, moment);
+  const [protection] = spellsOf(
+    day,
+    ({ uv }) => (uv === null ? null : uvLevel(uv) !== 'low'),
+    Infinity,
+  );
+
+  if (protection?.hours.some(isLeft)) {
+    return {
+      kind: 'sunny',
+      daylight: day.filter((one) => Math.abs(localHour(one.time, zone) - 12) <= 6 || isLit(one)),
+      peak,
+      protection,
+      isFierce: protection.hours.filter(isLeft).some(({ uv }) => isFierceUv(uv)),
+    };
+  }
+  const isMiddayLeft = day
+    .filter(isLeft)
+    .some(({ time }) => MIDDAY_HOURS.includes(localHour(time, zone)));
+  if (peak && !protection && isMiddayLeft) return { kind: 'lowAllDay' };
+  const tomorrow = peakOn(dayAfter(today), moment);
+  return tomorrow ? { kind: 'tomorrow', peak: tomorrow } : { kind: 'unknown' };
 }

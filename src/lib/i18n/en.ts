@@ -162,14 +162,14 @@ export const en = {
   },
   air: {
     index: 'Air quality index',
-    scale: 'US AQI',
-    figure: 'AQI {{value}}',
-    worse: 'Worse right now',
-    worseText:
-      'The AQI above is a 24-hour mean and has not caught up. The advice follows the last hours.',
-    worseWithoutAqi: 'This is the index of the last hours. The advice follows it.',
-    improving: 'Improving',
-    improvingText: 'The AQI reflects the past 24 hours. The last hours were cleaner.',
+    scale: {
+      aqi: 'US AQI',
+      hourly: 'right now',
+    },
+    figure: {
+      aqi: 'AQI {{value}}',
+      hourly: 'Now {{value}}',
+    },
     mainly: {
       pm25: 'Mainly fine particles, PM2.5',
       pm10: 'Mainly coarse particles, PM10',
@@ -177,114 +177,95 @@ export const en = {
       no2: 'Mainly nitrogen dioxide, NO₂',
       so2: 'Mainly sulphur dioxide, SO₂',
       co: 'Mainly carbon monoxide, CO',
+      dust: 'Mainly dust',
     },
-    ozoneAdvice: 'Ozone also affects anyone active outdoors; it is lower in the morning.',
     pollutants: 'Pollutants',
-    modelEstimate: 'model estimate',
     next24Hours: 'Next 24 hours',
     hourlyIndex: 'hourly index',
     chartSummary: '{{title}}: lowest {{low}} at {{lowTime}}, highest {{high}} at {{highTime}}',
-    cleanest: 'Cleanest air:',
-    leastPolluted: 'Least polluted:',
-    steady: 'The air stays about the same through the day.',
-    todayAt: 'today {{hours}}',
-    tomorrowAt: 'tomorrow {{hours}}',
+    cleanest: {
+      today: 'Cleanest air:\n<b>today {{hours}}</b>',
+      tomorrow: 'Cleanest air:\n<b>tomorrow {{hours}}</b>',
+    },
+    leastPolluted: {
+      today: 'Least polluted:\n<b>today {{hours}}</b>',
+      tomorrow: 'Least polluted:\n<b>tomorrow {{hours}}</b>',
+    },
+    steady: 'The air stays about the same as now for the next 24 hours.',
     comingDays: 'Coming days',
-    highestAqi: 'highest AQI',
     mean_one: 'Mean over {{count}} hour',
     mean_other: 'Mean over {{count}} hours',
     guideline: 'WHO guideline, {{hours}} h',
     noGuideline: 'The WHO sets no guideline for dust.',
-    caveat: 'These are model estimates for the wider area. The air on your street can be worse.',
-    dataBy: 'Data:',
-  },
-  airLevels: {
-    good: {
-      name: 'Good',
-      everyone: 'A good time to be outside.',
-      sensitive: 'No limits for children, older people or anyone with a heart or lung condition.',
+    caveat:
+      'A model estimate for the wider area; the air on your street can be worse. Data: <openMeteo>Open-Meteo</openMeteo>, <cams>Copernicus CAMS</cams>.',
+    other: {
+      aqi: 'US AQI, over 24 hours',
+      hourly: 'Right now',
     },
-    moderate: {
-      name: 'Moderate',
-      everyone: 'Most people can be outside as usual.',
-      sensitive: 'If you are unusually sensitive, ease off when you cough or get short of breath.',
+    thisHour: 'this hour',
+    worsens: '{{level}} from {{time}}',
+    eases: {
+      today: 'Easing by {{time}}',
+      tomorrow: 'Easing by {{time}} tomorrow',
     },
-    sensitive: {
-      name: 'Unhealthy for sensitive groups',
-      short: 'Sensitive groups',
-      shortest: 'Sensitive',
-      everyone: 'Most people can be outside as usual.',
-      sensitive:
-        'Children, older people, heart or lung patients: keep effort short and light, an inhaler at hand. Heart symptoms need a doctor.',
-    },
-    unhealthy: {
-      name: 'Unhealthy',
-      everyone: 'Keep outdoor effort short and light, and take breaks.',
-      sensitive:
-        'Children, older people, heart or lung patients: no long or hard effort outside. Go indoors or put it off.',
-    },
-    veryUnhealthy: {
-      name: 'Very unhealthy',
-      everyone: 'No long or hard effort outside. Go indoors or put it off.',
-      sensitive: 'Children, older people, heart or lung patients: no exercise outside.',
-    },
-    hazardous: {
-      name: 'Hazardous',
-      everyone: 'No exercise outside, for anyone.',
-      sensitive:
-        'Children, older people, heart or lung patients: stay in, rest and keep the indoor air clean.',
-    },
+    worstHours: 'worst hours',
+    allDay: 'all day',
   },
   pollutants: {
     pm25: {
       symbol: 'PM2.5',
       title: 'PM2.5 · Fine particles',
       about:
-        'Soot and smoke, small enough to reach deep into the lungs. Here it comes mostly from winter heating, traffic and industry.',
+        'Soot and smoke, small enough to reach deep into the lungs. In Uzbekistan it comes mostly from winter heating, traffic and industry.',
     },
     pm10: {
       symbol: 'PM10',
       title: 'PM10 · Coarse particles',
       about:
-        'Particles that irritate the nose, throat and airways. Here they rise from dry soil, roads and building sites.',
+        'Particles that irritate the nose, throat and airways. In Uzbekistan they rise from dry soil, roads and building sites.',
     },
     dust: {
       symbol: 'Dust',
       title: 'Dust',
       about:
-        'Soil and sand carried by the wind; much of it also counts as PM10. Here it blows in from the Kyzylkum, the Karakum and the dry Aral seabed.',
+        'Soil and sand carried by the wind; much of it also counts as PM10. In Uzbekistan it blows in from the Kyzylkum, the Karakum and the dry Aral seabed.',
     },
     co: {
       symbol: 'CO',
       title: 'CO · Carbon monoxide',
       about:
-        'A gas with no smell that keeps the blood from carrying oxygen. Here it comes from exhausts and stoves. This figure says nothing about indoor air.',
+        'A gas with no smell that keeps the blood from carrying oxygen. In Uzbekistan it comes from exhausts and stoves. This figure says nothing about indoor air.',
     },
     no2: {
       symbol: 'NO₂',
       title: 'NO₂ · Nitrogen dioxide',
       about:
-        'A gas that inflames the airways and worsens asthma. Here it comes from traffic and power stations, and is highest by busy roads.',
+        'A gas that inflames the airways and worsens asthma. In Uzbekistan it comes from traffic and power stations, and is highest by busy roads.',
     },
     so2: {
       symbol: 'SO₂',
       title: 'SO₂ · Sulphur dioxide',
       about:
-        'A sharp-smelling gas that narrows the airways. Here it comes from smelters and from burning coal and fuel oil.',
+        'A sharp-smelling gas that narrows the airways. In Uzbekistan it comes from smelters and from burning coal and fuel oil.',
     },
     o3: {
       symbol: 'O₃',
       title: 'O₃ · Ozone',
       about:
-        'A gas that irritates the lungs, formed when sunlight acts on exhaust fumes. Here it peaks on hot summer afternoons.',
+        'A gas that irritates the lungs, formed when sunlight acts on exhaust fumes. In Uzbekistan it peaks on hot summer afternoons.',
     },
   },
   uv: {
     title: 'UV index',
     figure: 'UV {{value}}',
     peak: 'peak {{value}} at {{time}}',
-    protect: 'Protect your skin today',
-    notNeeded: 'No protection needed today',
+    protect: {
+      between: 'Protect your skin <b>from {{from}} to {{to}}</b>',
+      until: 'Protect your skin <b>until {{to}}</b>',
+      from: 'Protect your skin <b>from {{from}}</b>',
+      now: 'Protect your skin <b>now</b>',
+    },
     takeCare: 'Seek shade around midday. Wear a shirt, a hat and sunscreen.',
     stayIn: 'Stay in around midday. Shade, a shirt, a hat and sunscreen are essential.',
     levels: {
@@ -294,6 +275,8 @@ export const en = {
       veryHigh: 'Very high',
       extreme: 'Extreme',
     },
+    lowAllDay: 'low all day',
+    tomorrow: 'tomorrow up to {{value}}',
   },
   rates: {
     search: 'Code or name',
@@ -304,6 +287,7 @@ export const en = {
     fell: 'fell by {{amount}}',
     unchanged: 'unchanged',
     unknown: 'change unknown',
+    bank: 'Central Bank of Uzbekistan',
   },
   settings: {
     language: 'Language',
@@ -316,41 +300,11 @@ export const en = {
     version: 'Version {{version}}',
     privacy:
       'Your location, rounded to about a kilometre, goes to Open-Meteo only to get the weather and air there, and never in the background. Sabo has no accounts and no tracking.',
-    sources: 'Data sources',
-    changes: 'Sabo rounds values and converts units. The towns were selected and renamed.',
+    sources:
+      'Weather and place search come from <openMeteo>Open-Meteo</openMeteo>, air quality and UV from <cams>Copernicus CAMS</cams>, and places from <geoNames>GeoNames</geoNames> and <simpleMaps>SimpleMaps</simpleMaps>, all under <licence>CC\u00a0BY\u00a04.0</licence>. Some places are <openStreetMap>©\u00a0OpenStreetMap contributors</openStreetMap> (ODbL\u00a01.0). Rates come from the <bank>Central Bank of Uzbekistan</bank>. Sabo rounds values, converts units, and has selected and renamed the towns.',
     clearQuestion:
       'Delete the saved weather, air and rates? You will need a connection to see them again.',
     clearConfirm: 'Delete',
-  },
-  credits: {
-    openMeteo: {
-      name: 'Open-Meteo',
-      role: 'Weather and place search · CC BY 4.0',
-    },
-    cams: {
-      name: 'Copernicus CAMS',
-      role: 'Air quality and UV · CC BY 4.0',
-    },
-    bank: {
-      name: 'Central Bank of Uzbekistan',
-      role: 'Official rates, as the bank publishes them',
-    },
-    geoNames: {
-      name: 'GeoNames',
-      role: 'Towns and world places · CC BY 4.0',
-    },
-    simpleMaps: {
-      name: 'SimpleMaps',
-      role: 'Towns · CC BY 4.0',
-    },
-    openStreetMap: {
-      name: '© OpenStreetMap contributors',
-      role: 'Towns · ODbL 1.0',
-    },
-    licence: {
-      name: 'CC BY 4.0',
-      role: 'The text of the licence',
-    },
   },
   regions: {
     'UZ-TK': 'Tashkent City',
@@ -367,6 +321,39 @@ export const en = {
     'UZ-SU': 'Surkhandarya Region',
     'UZ-TO': 'Tashkent Region',
     'UZ-XO': 'Khorezm Region',
+  },
+  airLevels: {
+    good: 'Good',
+    moderate: 'Moderate',
+    sensitive: 'Unhealthy for sensitive groups',
+    sensitiveShort: 'Sensitive groups',
+    sensitiveShortest: 'Some risk',
+    unhealthy: 'Unhealthy',
+    veryUnhealthy: 'Very unhealthy',
+    hazardous: 'Hazardous',
+  },
+  advice: {
+    goOut: 'A good time to be outside.',
+    asUsual: 'Most people can be outside as usual.',
+    winterSmog:
+      'This estimate can miss winter smog. If the air is hazy or smells of smoke, go easy outside.',
+    goEasy: 'Go easy outside, and take breaks.',
+    putOff: 'Put off hard work and sport outside.',
+    stayIn: 'Stay in if you can.',
+    windows: 'Keep the windows shut.',
+    mask: 'Outside, wear an FFP2 or N95 mask.',
+    watchSymptoms:
+      'If you are unusually sensitive, ease off when you cough or get short of breath.',
+    sensitiveGoEasy:
+      'Children, older people and anyone with asthma, heart or lung disease should go easy outside.',
+    sensitivePutOff:
+      'Children, older people and anyone with asthma, heart or lung disease should put off long walks and sport.',
+    sensitiveStayIn:
+      'Children, older people and anyone with asthma, heart or lung disease should stay in.',
+    sensitiveRest:
+      'Children, older people and anyone with asthma, heart or lung disease should stay in and rest.',
+    inhaler: 'Keep your inhaler at hand; see a doctor for chest pain.',
+    ozone: 'Ozone also affects anyone active outdoors; it is lower in the morning.',
   },
 } as const;
 

@@ -1,4 +1,4 @@
-import { weekdayOf, type IsoDate } from '../calendar';
+import { DAY, monthOf, weekdayOf, type IsoDate } from '../calendar';
 import { NAME_FIELD, type Language } from '../language';
 import { isPresent, type Measure } from '../numbers';
 import type { Place } from '../places/types';
@@ -35,6 +35,8 @@ export interface Formats {
   /** As `18:40` on the same day, and with its date on any other. */
   stamp(time: number, zone: Zone, today: IsoDate): string;
   weekday(date: IsoDate, length: 'short' | 'long'): string;
+  /** `Today`, `Tomorrow` or the weekday. */
+  dayName(date: IsoDate, today: IsoDate, length: 'short' | 'long'): string;
   placeName(place: Place): string;
   /** The region and country, as far as they add to the name. */
   placeArea(place: Place): string;
@@ -50,7 +52,7 @@ function unbreakable(text: string): string {
 
 /** Not `Intl`: what it prints for Uzbek differs from phone to phone, and it is slow to start. */
 export function createFormats(language: Language, unit: Unit): Formats {
-  const { notation, units, regions, places } = TRANSLATIONS[language];
+  const { common, notation, units, regions, places } = TRANSLATIONS[language];
 
   function number(value: number, decimals: number = 0): string {
     const digits = Math.abs(value).toFixed(decimals);
@@ -58,12 +60,16 @@ export function createFormats(language: Language, unit: Unit): Formats {
   }
 
   function day(date: IsoDate): string {
-    const month = notation.months[Number(date.slice(5, 7)) - 1];
+    const month = notation.months[monthOf(date) - 1];
     return `${Number(date.slice(8))}${notation.beforeMonth}${month}`;
   }
 
   function dayAndTime(time: number, zone: Zone): string {
     return unbreakable(`${day(localDate(time, zone))}, ${localTime(time, zone)}`);
+  }
+
+  function weekday(date: IsoDate, length: 'short' | 'long'): string {
+    return notation.weekdays[length][weekdayOf(date)] ?? MISSING;
   }
 
   function placeArea({ name, region = '', country, source }: Place): string {
@@ -89,7 +95,10 @@ export function createFormats(language: Language, unit: Unit): Formats {
     dayAndTime,
     stamp: (time, zone, today) =>
       (localDate(time, zone) === today ? localTime : dayAndTime)(time, zone),
-    weekday: (date, length) => notation.weekdays[length][weekdayOf(date)] ?? MISSING,
+    weekday,
+    dayName: (date, today, length) =>
+      [common.today, common.tomorrow][(Date.parse(date) - Date.parse(today)) / DAY] ??
+      weekday(date, length),
     placeName: (place) => place[NAME_FIELD[language]] || place.name || places.current,
     placeArea,
   };

@@ -8,11 +8,11 @@ const flat = (texts, path = '') =>
     : Object.entries(texts).flatMap(([key, value]) => flat(value, `${path}.${key}`));
 
 const english = Object.fromEntries(flat(TRANSLATIONS.en));
-const slotsOf = (text) => [...new Set(text.match(/{{\w+}}/g))].sort();
+const slotsOf = (text) => [...new Set(text.match(/{{\w+}}|<\/?\w+>/g))].sort();
 
 // Names and codes that are the same in every language.
 const UNTRANSLATED =
-  /{{\w+}}|Sabo|Open-Meteo(\.com)?|Copernicus|GeoNames|SimpleMaps|OpenStreetMap|ODbL|\b[A-Z\d]+\b/g;
+  /{{\w+}}|<\/?\w+>|Sabo|Open-Meteo(\.com)?|Copernicus|GeoNames|SimpleMaps|OpenStreetMap|ODbL|\b[A-Z\d]+\b/g;
 
 test.each([
   [['uz-Cyrl-UZ'], 'uz'],

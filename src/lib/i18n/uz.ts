@@ -168,132 +168,111 @@ export const uz: Translation = {
   },
   air: {
     index: 'Havo sifati indeksi',
-    scale: 'AQSH AQI',
-    figure: 'AQI {{value}}',
-    worse: 'Hozir yomonroq',
-    worseText:
-      'Yuqoridagi AQI 24 soatlik oʻrtacha qiymat, u kechikadi. Tavsiyalar oxirgi soatlarga asoslangan.',
-    worseWithoutAqi: 'Bu oxirgi soatlar indeksi. Tavsiyalar unga asoslangan.',
-    improving: 'Yaxshilanmoqda',
-    improvingText: 'AQI oʻtgan 24 soatni aks ettiradi. Oxirgi soatlarda havo tozaroq.',
+    scale: {
+      aqi: 'AQI (AQSH)',
+      hourly: 'hozir',
+    },
+    figure: {
+      aqi: 'AQI {{value}}',
+      hourly: 'Hozir {{value}}',
+    },
     mainly: {
       pm25: 'Asosan mayda zarrachalar, PM2.5',
       pm10: 'Asosan yirik zarrachalar, PM10',
       o3: 'Asosan ozon, O₃',
       no2: 'Asosan azot dioksidi, NO₂',
       so2: 'Asosan oltingugurt dioksidi, SO₂',
-      co: 'Asosan uglerod oksidi, CO',
+      co: 'Asosan is gazi, CO',
+      dust: 'Asosan chang',
     },
-    ozoneAdvice: 'Ozon ochiq havoda faol boʻlganlarga ham taʼsir qiladi; ertalab u kamroq.',
     pollutants: 'Ifloslantiruvchi moddalar',
-    modelEstimate: 'model hisobi',
     next24Hours: 'Keyingi 24 soat',
     hourlyIndex: 'soatlik indeks',
     chartSummary:
       '{{title}}: eng pasti {{low}}, soat {{lowTime}} da; eng yuqorisi {{high}}, soat {{highTime}} da',
-    cleanest: 'Eng toza havo:',
-    leastPolluted: 'Eng kam ifloslanish:',
-    steady: 'Kun davomida havo sifati deyarli oʻzgarmaydi.',
-    todayAt: 'bugun {{hours}}',
-    tomorrowAt: 'ertaga {{hours}}',
+    cleanest: {
+      today: 'Eng toza havo:\n<b>bugun {{hours}}</b>',
+      tomorrow: 'Eng toza havo:\n<b>ertaga {{hours}}</b>',
+    },
+    leastPolluted: {
+      today: 'Nisbatan toza payt:\n<b>bugun {{hours}}</b>',
+      tomorrow: 'Nisbatan toza payt:\n<b>ertaga {{hours}}</b>',
+    },
+    steady: 'Keyingi 24 soatda havo sifati deyarli oʻzgarmaydi.',
     comingDays: 'Keyingi kunlar',
-    highestAqi: 'eng yuqori AQI',
     mean_one: '{{count}} soatlik oʻrtacha',
     mean_other: '{{count}} soatlik oʻrtacha',
-    guideline: 'JSST tavsiyasi, {{hours}} soat',
-    noGuideline: 'Chang uchun JSST tavsiyasi yoʻq.',
-    caveat: 'Bu keng hudud uchun model hisobi. Koʻchangizdagi havo yomonroq boʻlishi mumkin.',
-    dataBy: 'Maʼlumotlar:',
-  },
-  airLevels: {
-    good: {
-      name: 'Yaxshi',
-      everyone: 'Ochiq havoda yurish uchun yaxshi payt.',
-      sensitive: 'Bolalar, keksalar, yurak yoki oʻpka kasalligi borlar uchun ham cheklov yoʻq.',
+    guideline: 'JSST meʼyori, {{hours}} soat',
+    noGuideline: 'Chang uchun JSST meʼyori yoʻq.',
+    caveat:
+      'Bu oʻlchov emas, hudud boʻyicha taxminiy qiymat; koʻchangizdagi havo yomonroq boʻlishi mumkin. Manba: <openMeteo>Open-Meteo</openMeteo>, <cams>Copernicus CAMS</cams>.',
+    other: {
+      aqi: 'AQI (AQSH), 24 soatlik',
+      hourly: 'Hozir',
     },
-    moderate: {
-      name: 'Oʻrtacha',
-      everyone: 'Koʻpchilik odatdagidek koʻchaga chiqishi mumkin.',
-      sensitive: 'Juda sezgir boʻlsangiz, yoʻtal yoki hansirash boʻlganda kamroq zoʻriqing.',
+    thisHour: 'shu soatda',
+    worsens: '{{time}} dan boshlab: {{level}}',
+    eases: {
+      today: 'Soat {{time}} ga borib kamayadi',
+      tomorrow: 'Ertaga {{time}} ga borib kamayadi',
     },
-    sensitive: {
-      name: 'Sezgir guruhlar uchun zararli',
-      short: 'Sezgirlarga zararli',
-      shortest: 'Sezgirlarga',
-      everyone: 'Koʻpchilik odatdagidek koʻchaga chiqishi mumkin.',
-      sensitive:
-        'Bolalar, keksalar, yurak yoki oʻpka kasalligi borlar: kamroq zoʻriqing, ingalyatorni olib yuring. Yurak bezovta qilsa, shifokorga boring.',
-    },
-    unhealthy: {
-      name: 'Zararli',
-      everyone: 'Koʻchada kamroq zoʻriqing, tez-tez dam oling.',
-      sensitive:
-        'Bolalar, keksalar, yurak yoki oʻpka kasalligi borlar: koʻchada uzoq yoki ogʻir ish qilmang. Uni ichkarida bajaring yoki keyinga qoldiring.',
-    },
-    veryUnhealthy: {
-      name: 'Juda zararli',
-      everyone:
-        'Koʻchada uzoq yoki ogʻir ish qilmang. Uni ichkarida bajaring yoki keyinga qoldiring.',
-      sensitive:
-        'Bolalar, keksalar, yurak yoki oʻpka kasalligi borlar: koʻchada umuman zoʻriqmang.',
-    },
-    hazardous: {
-      name: 'Xavfli',
-      everyone: 'Hech kim koʻchada jismoniy mashq qilmasin.',
-      sensitive:
-        'Bolalar, keksalar, yurak yoki oʻpka kasalligi borlar: uyda qoling, dam oling, xona havosini toza tuting.',
-    },
+    worstHours: 'eng yomon soatlar',
+    allDay: 'kun boʻyi',
   },
   pollutants: {
     pm25: {
       symbol: 'PM2.5',
       title: 'PM2.5 · Mayda zarrachalar',
       about:
-        'Oʻpkaga chuqur kiradigan mayda qurum va tutun. Bizda asosan qishki isitish, transport va sanoatdan chiqadi.',
+        'Oʻpkaga chuqur kiradigan mayda qurum va tutun. Oʻzbekistonda asosan qishki isitish, transport va sanoatdan chiqadi.',
     },
     pm10: {
       symbol: 'PM10',
       title: 'PM10 · Yirik zarrachalar',
       about:
-        'Burun, tomoq va nafas yoʻllarini achishtiradigan zarrachalar. Bizda quruq tuproq, yoʻllar va qurilishlardan koʻtariladi.',
+        'Burun, tomoq va nafas yoʻllarini achishtiradigan zarrachalar. Oʻzbekistonda quruq tuproq, yoʻllar va qurilishlardan koʻtariladi.',
     },
     dust: {
       symbol: 'Chang',
       title: 'Chang',
       about:
-        'Shamol uchirgan tuproq va qum; koʻp qismi PM10 tarkibiga ham kiradi. Bizga Qizilqum, Qoraqum va Orolning qurigan tubidan keladi.',
+        'Shamol uchirgan tuproq va qum; koʻp qismi PM10 tarkibiga ham kiradi. Oʻzbekistonga Qizilqum, Qoraqum va Orolning qurigan tubidan keladi.',
     },
     co: {
       symbol: 'CO',
-      title: 'CO · Uglerod oksidi',
+      title: 'CO · Is gazi',
       about:
-        'Qonning kislorod tashishiga xalal beradigan hidsiz gaz. Bizda avtomobil va pechlardan chiqadi. Bu qiymat xona havosiga taalluqli emas.',
+        'Qonning kislorod tashishiga xalal beradigan hidsiz gaz. Oʻzbekistonda avtomobil va pechlardan chiqadi. Bu qiymat xona havosiga taalluqli emas.',
     },
     no2: {
       symbol: 'NO₂',
       title: 'NO₂ · Azot dioksidi',
       about:
-        'Nafas yoʻllarini yalligʻlantirib, astmani kuchaytiradigan gaz. Bizda transport va elektr stansiyalaridan chiqadi, serqatnov yoʻllar boʻyida koʻproq.',
+        'Nafas yoʻllarini yalligʻlantirib, astmani kuchaytiradigan gaz. Oʻzbekistonda transport va elektr stansiyalaridan chiqadi, serqatnov yoʻllar boʻyida koʻproq.',
     },
     so2: {
       symbol: 'SO₂',
       title: 'SO₂ · Oltingugurt dioksidi',
       about:
-        'Nafas yoʻllarini toraytiradigan oʻtkir hidli gaz. Bizda metallurgiya zavodlaridan, koʻmir va mazut yoqilganda chiqadi.',
+        'Nafas yoʻllarini toraytiradigan oʻtkir hidli gaz. Oʻzbekistonda metallurgiya zavodlaridan, koʻmir va mazut yoqilganda chiqadi.',
     },
     o3: {
       symbol: 'O₃',
       title: 'O₃ · Ozon',
       about:
-        'Quyosh nuri chiqindi gazlarga taʼsir qilganda hosil boʻladi va oʻpkaga zarar yetkazadi. Bizda yozning issiq kunlarida, tushdan keyin koʻpayadi.',
+        'Quyosh nuri chiqindi gazlarga taʼsir qilganda hosil boʻladi va oʻpkaga zarar yetkazadi. Oʻzbekistonda yozning issiq kunlarida, tushdan keyin koʻpayadi.',
     },
   },
   uv: {
     title: 'Ultrabinafsha indeksi',
     figure: 'UB {{value}}',
-    peak: '{{time}} da {{value}} gacha',
-    protect: 'Bugun teringizni himoyalang',
-    notNeeded: 'Bugun himoya shart emas',
+    peak: 'eng yuqori: {{value}} ({{time}})',
+    protect: {
+      between: 'Quyoshdan saqlaning: <b>{{from}} dan {{to}} gacha</b>',
+      until: 'Quyoshdan saqlaning: <b>{{to}}\u00a0gacha</b>',
+      from: 'Quyoshdan saqlaning: <b>{{from}}\u00a0dan boshlab</b>',
+      now: '<b>Hozir</b> quyoshdan saqlaning',
+    },
     takeCare: 'Tush payti soyada yuring. Yopiq kiyim, bosh kiyim va quyosh kremidan foydalaning.',
     stayIn: 'Tush payti koʻchaga chiqmang. Soya, yopiq kiyim, bosh kiyim va quyosh kremi shart.',
     levels: {
@@ -301,8 +280,10 @@ export const uz: Translation = {
       moderate: 'Oʻrtacha',
       high: 'Yuqori',
       veryHigh: 'Juda yuqori',
-      extreme: 'Ekstremal',
+      extreme: 'Oʻta yuqori',
     },
+    lowAllDay: 'kun boʻyi past',
+    tomorrow: 'ertaga {{value}} gacha',
   },
   rates: {
     search: 'Kod yoki nom',
@@ -313,6 +294,7 @@ export const uz: Translation = {
     fell: '{{amount}} ga tushdi',
     unchanged: 'oʻzgarmadi',
     unknown: 'oʻzgarish nomaʼlum',
+    bank: 'Oʻzbekiston Markaziy banki',
   },
   settings: {
     language: 'Til',
@@ -326,42 +308,11 @@ export const uz: Translation = {
     version: 'Versiya {{version}}',
     privacy:
       'Joylashuvingiz taxminan bir kilometrgacha yaxlitlanadi va faqat ob-havo bilan havo sifatini koʻrsatish uchun Open-Meteo xizmatiga yuboriladi. Fon rejimida u aniqlanmaydi. Ilovada akkaunt ham, kuzatuv ham yoʻq.',
-    sources: 'Maʼlumot manbalari',
-    changes:
-      'Sabo qiymatlarni yaxlitlaydi va birliklarni oʻgiradi. Shaharlar saralab olingan, nomlari tahrirlangan.',
+    sources:
+      'Ob-havo va joy qidiruvi — <openMeteo>Open-Meteo</openMeteo>, havo sifati va UB — <cams>Copernicus CAMS</cams>, joylar — <geoNames>GeoNames</geoNames> va <simpleMaps>SimpleMaps</simpleMaps>; barchasi <licence>CC\u00a0BY\u00a04.0</licence> litsenziyasi asosida. Ayrim joylar — <openStreetMap>©\u00a0OpenStreetMap ishtirokchilari</openStreetMap> (ODbL\u00a01.0). Kurslarni <bank>Oʻzbekiston Markaziy banki</bank> eʼlon qiladi. Sabo qiymatlarni yaxlitlaydi va boshqa birlikka oʻtkazadi; shaharlar saralangan, nomlari tahrirlangan.',
     clearQuestion:
       'Saqlangan ob-havo, havo sifati va kurslar oʻchirilsinmi? Ularni qayta koʻrish uchun internet kerak boʻladi.',
     clearConfirm: 'Oʻchirish',
-  },
-  credits: {
-    openMeteo: {
-      name: 'Open-Meteo',
-      role: 'Ob-havo va joy qidiruvi · CC BY 4.0',
-    },
-    cams: {
-      name: 'Copernicus CAMS',
-      role: 'Havo sifati va UB · CC BY 4.0',
-    },
-    bank: {
-      name: 'Oʻzbekiston Markaziy banki',
-      role: 'Bank eʼlon qilgan rasmiy kurslar',
-    },
-    geoNames: {
-      name: 'GeoNames',
-      role: 'Shaharlar va dunyodagi joylar · CC BY 4.0',
-    },
-    simpleMaps: {
-      name: 'SimpleMaps',
-      role: 'Shaharlar · CC BY 4.0',
-    },
-    openStreetMap: {
-      name: '© OpenStreetMap ishtirokchilari',
-      role: 'Shaharlar · ODbL 1.0',
-    },
-    licence: {
-      name: 'CC BY 4.0',
-      role: 'Litsenziya matni',
-    },
   },
   regions: {
     'UZ-TK': 'Toshkent shahri',
@@ -378,5 +329,39 @@ export const uz: Translation = {
     'UZ-SU': 'Surxondaryo viloyati',
     'UZ-TO': 'Toshkent viloyati',
     'UZ-XO': 'Xorazm viloyati',
+  },
+  airLevels: {
+    good: 'Yaxshi',
+    moderate: 'Oʻrtacha',
+    sensitive: 'Taʼsirchan guruhlar uchun zararli',
+    sensitiveShort: 'Taʼsirchanlarga zararli',
+    sensitiveShortest: 'Biroz zararli',
+    unhealthy: 'Zararli',
+    veryUnhealthy: 'Juda zararli',
+    hazardous: 'Xavfli',
+  },
+  advice: {
+    goOut: 'Ochiq havoda sayr qilish uchun yaxshi payt.',
+    asUsual: 'Koʻpchilik odatdagidek koʻchaga chiqishi mumkin.',
+    winterSmog:
+      'Qishki smog bu hisobda koʻrinmasligi mumkin. Havo xira boʻlsa yoki tutun hidi kelsa, koʻchada oʻzingizni koʻp urintirmang.',
+    goEasy: 'Koʻchada oʻzingizni koʻp urintirmang, tez-tez dam oling.',
+    putOff: 'Koʻchadagi ogʻir ish va sportni keyinga qoldiring.',
+    stayIn: 'Zarurat boʻlmasa, koʻchaga chiqmang.',
+    windows: 'Derazalarni yopib qoʻying.',
+    mask: 'Tashqarida FFP2 yoki N95 niqobini taqing.',
+    watchSymptoms: 'Juda taʼsirchan boʻlsangiz, yoʻtal yoki hansirash boshlanganda dam oling.',
+    sensitiveGoEasy:
+      'Bolalar, keksalar, astma, yurak yoki oʻpka kasalligi bor kishilar koʻchada oʻzini koʻp urintirmagani maʼqul.',
+    sensitivePutOff:
+      'Bolalar, keksalar, astma, yurak yoki oʻpka kasalligi bor kishilar uzoq sayr va sportni keyinga qoldirgani maʼqul.',
+    sensitiveStayIn:
+      'Bolalar, keksalar, astma, yurak yoki oʻpka kasalligi bor kishilar uyda qolgani maʼqul.',
+    sensitiveRest:
+      'Bolalar, keksalar, astma, yurak yoki oʻpka kasalligi bor kishilar uyda qolib, dam olishi kerak.',
+    inhaler:
+      'Ingalyatoringiz yoningizda boʻlsin. Koʻkrakda ogʻriq boʻlsa, shifokorga murojaat qiling.',
+    ozone:
+      'Ozon ochiq havoda koʻp harakat qiladiganlarga ham taʼsir qiladi; ertalab u kamroq boʻladi.',
   },
 };
