@@ -17,7 +17,8 @@ function concentrations(
   const washedOut = event === 'clearing' && hoursFromNow > -8 ? 0.08 : 1;
   const front =
     event === 'dustFront' && hoursFromNow > -2 ? 620 * Math.exp(-((hoursFromNow / 5) ** 2)) : 0;
-  const smoke = pm25 * (1 + 0.17 * dailyWave(hour, 21)) * comingDays * washedOut;
+  const smog = event === 'smogComing' ? 62 * Math.exp(-(((hoursFromNow - 7) / 3.5) ** 2)) : 0;
+  const smoke = pm25 * (1 + 0.17 * dailyWave(hour, 21)) * comingDays * washedOut + smog;
   return {
     pm25: tenths(smoke + front / 8),
     pm10: tenths(Math.min(smoke * 2, smoke + 60) + front),

@@ -1,9 +1,11 @@
-import { HOUR, isYoungerThan, type IsoDate } from '@/lib/calendar';
-import { highest, rangeOf } from '@/lib/numbers';
+import { DAY, HOUR, isYoungerThan, type IsoDate } from '@/lib/calendar';
+import { highest, rangeOf, shareOf } from '@/lib/numbers';
 import { placeKey } from '@/lib/places/coordinates';
+import { elevationAt } from '@/lib/places/towns';
 import type { Coordinates } from '@/lib/places/types';
+import { fallOf, isWet } from '@/lib/weather/conditions';
 import type { Forecast, LastYear, WeatherDay, WeatherHour } from '@/lib/weather/types';
-import { hoursOn, localDate, localHour, type Zone } from '@/lib/zone';
+import { hoursOn, localDate, localHour, nextMidnight, type Zone } from '@/lib/zone';
 
 import { chance, climateOf, dailyWave, hourStarts, someCode, tenths } from './climate';
 import { sampleZone } from './world';
@@ -11,6 +13,7 @@ import { sampleZone } from './world';
 const SUNRISE_HOUR = 6.75;
 const SUNSET_HOUR = 17.85;
 const LIGHT_SNOW = 71;
+const MM_PER_HOUR: Record<number, number> = { 63: 1.2, 65: 4.2, 73: 0.8, 75: 2, 95: 3.5 };
 
 function hoursOf(position: Coordinates, zone: Zone, now: number): WeatherHour[] {
   const key = placeKey(position);
@@ -19,23 +22,49 @@ function hoursOf(position: Coordinates, zone: Zone, now: number): WeatherHour[] 
     5 * dailyWave(localHour(time, zone), 15) +
     4 * Math.sin(Math.floor(time / HOUR) / 34 + 6 * chance(key));
 
+  // The change in the weather comes over the night.
+  const turn = (time: number): number =>
+    (climate.tomorrow ?? 0) * shareOf(time - nextMidnight(now, zone), { min: -HOUR, max: HOUR });
+
+  function codeAt(time: number, temp: number): number {
+    const { code, spell, staysDry } = climate;
+    const hoursFromNow = Math.ceil((time - now) / HOUR);
+    if (spell && hoursFromNow >= spell.from && hoursFromNow < spell.to) return spell.code;
+    if (time < nextMidnight(now, zone) + DAY) return code;
+
+    const date = localDate(time, zone);
+    const ofTheDay = someCode(key, date);
+    if (!isWet(ofTheDay)) return ofTheDay;
+    const isFalling =
+      !staysDry && Math.abs(localHour(time, zone) - 4 - 16 * chance(key, date, 'rain')) < 3;
+    if (!isFalling) return 2;
+    return temp < 1 ? LIGHT_SNOW : ofTheDay;
+  }
+
   return hourStarts(now, zone, 0, 14).map((time) => {
     const [date, hour] = [localDate(time, zone), localHour(time, zone)];
-    const temp = tenths(climate.temp + warmth(time) - warmth(now));
-    const code = date === localDate(now, zone) ? climate.code : someCode(key, date);
-    const isWet = code > 50;
-    const windKmh = tenths(7 + 4 * dailyWave(hour, 16) + 9 * chance(key, date, 'wind'));
+    const temp = tenths(climate.temp + warmth(time) - warmth(now) + turn(time));
+    const code = codeAt(time, temp);
+    const gale = (climate.gusts ?? 0) * Math.exp(-(((time - now) / (6 * HOUR)) ** 2));
+    const windKmh = tenths(
+      Math.max(gale / 1.8, 7 + 4 * dailyWave(hour, 16) + 9 * chance(key, date, 'wind')),
+    );
+    const rainMm = isWet(code) ? (MM_PER_HOUR[code] ?? 0.5) : 0;
     return {
       time,
       temp,
       feelsLike: tenths(temp - windKmh / 9),
       windKmh,
+      windFrom: Math.round(360 * chance(key, date, 'bearing') + 8 * hour) % 360,
+      gustKmh: tenths(windKmh * 1.8),
       humidity: Math.round((code > 3 ? 82 : 46) - 13 * dailyWave(hour, 15)),
-      code: isWet && code !== climate.code && temp < 1 ? LIGHT_SNOW : code,
+      code,
       isDay: hour > SUNRISE_HOUR && hour < SUNSET_HOUR,
-      rainChance: isWet
-        ? 5 * Math.round(9 + 4 * dailyWave(hour, 12) + 6 * chance(key, date, 'rain'))
+      rainChance: isWet(code)
+        ? (climate.spell?.chance ?? 5 * Math.round(15 + 3 * dailyWave(hour, 12)))
         : 0,
+      rainMm,
+      snowCm: fallOf(code) === 'snow' ? tenths(rainMm * 0.7) : 0,
     };
   });
 }
@@ -49,7 +78,6 @@ function dayOf(midnight: number, allHours: WeatherHour[], zone: Zone): WeatherDa
     min,
     max,
     code: highest(hours.map(({ code }) => code)),
-    rainChance: highest(hours.map(({ rainChance }) => rainChance)),
     sunrise: midnight + SUNRISE_HOUR * HOUR,
     sunset: midnight + Math.round(SUNSET_HOUR * HOUR),
   };
@@ -62,7 +90,9 @@ export function sampleForecast(position: Coordinates, now: number): Forecast {
   const thisHour = hours.find(({ time }) => isYoungerThan(HOUR, time, now));
   return {
     fetchedAt: now,
+    clockError: 0,
     zone,
+    elevation: elevationAt(position) ?? 450,
     current: thisHour ? { ...thisHour } : null,
     hours,
     days: midnights.map(({ time }) => dayOf(time, hours, zone)),

@@ -24,6 +24,12 @@ export const colors = {
   moon: '#fff3c4',
   cloud: '#e6ebf0',
   darkCloud: '#b9c4cf',
+  heavyCloud: '#8d9bab',
+  ice: '#c9b8ff',
+  dust: '#e8bd7e',
+  frost: '#7cc4ff',
+  heat: '#ff8a80',
+  gust: '#ffd08a',
 } as const;
 
 export type ColorName = keyof typeof colors;

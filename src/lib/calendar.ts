@@ -38,6 +38,10 @@ export function weekdayOf(date: IsoDate): number {
   return new Date(date).getUTCDay();
 }
 
+export function isWeekend(date: IsoDate): boolean {
+  return [0, 6].includes(weekdayOf(date));
+}
+
 /** False for a stamp in the future too, which only a wrong clock can have made. */
 export function isYoungerThan(age: number, stamp: number, now: number): boolean {
   return stamp <= now && now - stamp < age;

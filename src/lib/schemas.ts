@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { isIsoDate } from './calendar';
+import { DAY, isIsoDate } from './calendar';
 import { isPresent, type Measure } from './numbers';
 
 /** Milliseconds since 1970, before the year 3000: far larger ones make `Date` throw. */
@@ -10,6 +10,14 @@ export const CalendarDate = v.pipe(v.string(), v.check(isIsoDate));
 export const Latitude = v.pipe(v.number(), v.minValue(-90), v.maxValue(90));
 export const Longitude = v.pipe(v.number(), v.minValue(-180), v.maxValue(180));
 export const CurrencyCode = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/));
+
+const Offset = v.pipe(v.number(), v.minValue(-DAY), v.maxValue(DAY));
+
+export const StoredZone = v.object({
+  name: v.string(),
+  offset: Offset,
+  change: v.nullable(v.object({ at: Instant, offset: Offset })),
+});
 
 /** Null, absent or impossible is missing. Anything but a number is refused. */
 export function measure(min: number, max: number): v.GenericSchema<unknown, Measure> {

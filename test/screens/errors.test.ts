@@ -1,14 +1,15 @@
 import { screen } from 'expo-router/testing-library';
 
-import { sampleAir } from '../../dev/samples/air';
-import { AFTERNOON, town, userRows } from '../support/storedRows';
+import * as uv from '@/lib/air/uv';
+
+import { town, userRows } from '../support/storedRows';
 
 import { launch, sources, tap, temperature } from './phone';
 
 test('a screen that fails to render says so in the chosen language, and leads on', async () => {
-  const air = sampleAir(town('Samarkand'), AFTERNOON);
-  air.hours[50].concentration = undefined;
-  sources.air.mockResolvedValue(air);
+  jest.spyOn(uv, 'uvOutlook').mockImplementation(() => {
+    throw new Error('A fault on the Air tab');
+  });
   await launch({ rows: userRows([town('Samarkand')], { language: 'ru' }) });
 
   // React reports the error that it caught.

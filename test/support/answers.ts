@@ -1,4 +1,6 @@
 // Writes the sample data as the providers would send it, to feed the live adapters.
+import { isWet, OVERCAST } from '@/lib/weather/conditions';
+
 import { sampleAir } from '../../dev/samples/air';
 import { sampleRates } from '../../dev/samples/rates';
 import { sampleForecast, sampleLastYear } from '../../dev/samples/weather';
@@ -14,6 +16,7 @@ const weatherFields = (weather) => ({
   apparent_temperature: weather.feelsLike,
   relative_humidity_2m: weather.humidity,
   wind_speed_10m: weather.windKmh,
+  wind_direction_10m: weather.windFrom,
   weather_code: weather.code,
   is_day: Number(weather.isDay),
 });
@@ -24,21 +27,34 @@ const extremeFields = (day, zone) => ({
   temperature_2m_min: day.min,
 });
 
-const forecastAnswer = ({ fetchedAt, zone, current, hours, days }) => ({
+/** The provider tells of an hour's rain and gusts in the row after it. */
+const hourBeforeFields = (before, { code }) => ({
+  weather_code: [before.code, code].some(isWet) ? Math.max(before.code, OVERCAST) : code,
+  precipitation_probability: before.rainChance,
+  precipitation: before.rainMm,
+  snowfall: before.snowCm,
+  wind_gusts_10m: before.gustKmh,
+});
+
+const forecastAnswer = ({ fetchedAt, zone, elevation, current, hours, days }) => ({
   ...zoneFields(zone),
-  current: { time: Math.floor(seconds(fetchedAt)), ...weatherFields(current) },
+  elevation,
+  current: {
+    time: Math.floor(seconds(fetchedAt) / 900) * 900,
+    interval: 900,
+    ...weatherFields(current),
+  },
   hourly: columns(
     hours.map((hour, row) => ({
       time: seconds(hour.time),
       ...weatherFields(hour),
-      precipitation_probability: hours[row - 1]?.rainChance ?? 0,
+      ...hourBeforeFields(hours[row - 1] ?? hour, hour),
     })),
   ),
   daily: columns(
     days.map((day) => ({
       ...extremeFields(day, zone),
       weather_code: day.code,
-      precipitation_probability_max: day.rainChance,
       sunrise: seconds(day.sunrise),
       sunset: seconds(day.sunset),
     })),

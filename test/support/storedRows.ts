@@ -1,6 +1,7 @@
 // What a phone that has been in use holds in its storage.
 import { yearBefore } from '@/lib/calendar';
 import { placeKey } from '@/lib/places/coordinates';
+import { MOUNTAIN_PLACES } from '@/lib/places/mountains';
 import { placeOfTown, TOWNS } from '@/lib/places/towns';
 import { localDate } from '@/lib/zone';
 
@@ -12,7 +13,8 @@ export const inTashkent = (time) => Date.parse(`${time}+05:00`);
 
 export const AFTERNOON = inTashkent('2026-10-14T14:12');
 
-export const town = (name) => placeOfTown(TOWNS.find(({ nameEn }) => nameEn === name));
+export const town = (name) =>
+  placeOfTown([...TOWNS, ...MOUNTAIN_PLACES].find(({ nameEn }) => nameEn === name));
 
 /** Towns from all over the country. */
 export const someTowns = (count) =>
@@ -20,7 +22,7 @@ export const someTowns = (count) =>
     .slice(0, count)
     .map(placeOfTown);
 
-export const row = (data) => JSON.stringify({ version: 1, data });
+export const row = (data) => JSON.stringify({ version: 'clockError' in data ? 2 : 1, data });
 
 export const rowName = (kind, place) => `sabo/cache/${kind}/${placeKey(place)}`;
 

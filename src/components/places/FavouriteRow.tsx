@@ -9,12 +9,14 @@ import { Touchable } from '@/components/ui/Touchable';
 import { ConditionIcon } from '@/components/weather/ConditionIcon';
 import { conditionName } from '@/components/weather/wording';
 import { space } from '@/constants/theme';
+import { isOld } from '@/lib/freshness';
 import { useClock } from '@/lib/hooks/useClock';
-import { useSavedForecast } from '@/lib/hooks/useForecast';
+import { useSavedForecast, useWeatherMoment } from '@/lib/hooks/useForecast';
 import { useLocale } from '@/lib/hooks/useLocale';
 import type { Favourite } from '@/lib/places/types';
 import { usePlaces } from '@/lib/stores/places';
-import { weatherAt } from '@/lib/weather/outlook';
+import { weatherNow } from '@/lib/weather/moment';
+import { localDate, localTime, TASHKENT } from '@/lib/zone';
 
 import { PlaceName } from './PlaceName';
 import { reorder } from './reorder';
@@ -31,7 +33,19 @@ export function FavouriteRow({ favourite, isActive, onPress }: Props): ReactElem
   const locale = useLocale();
   const { t, format } = locale;
   const forecast = useSavedForecast(favourite);
-  const weather = useClock((now) => forecast && weatherAt(forecast, now));
+  const moment = useWeatherMoment(forecast);
+  const weather = moment && weatherNow(moment);
+  const zone = forecast?.zone ?? TASHKENT;
+  const ownTime = useClock(
+    (now) => localTime(now, zone) !== localTime(now, TASHKENT) && localTime(now, zone),
+  );
+  const age = useClock(
+    (now) =>
+      weather &&
+      forecast &&
+      isOld(forecast, now) &&
+      t('status.asOf', { time: format.age(forecast.fetchedAt, zone, localDate(now, zone)) }),
+  );
   const [name, area] = [format.placeName(favourite), format.placeArea(favourite)];
   const outside = weather
     ? [format.temperature(weather.temp), conditionName(locale, weather.code)]
@@ -39,18 +53,29 @@ export function FavouriteRow({ favourite, isActive, onPress }: Props): ReactElem
 
   return (
     <Touchable
-      label={spoken(name, area, ...outside, isActive && t('places.active'))}
+      label={spoken(name, ownTime, area, ...outside, age, isActive && t('places.active'))}
       testID="favourite"
       {...tap}
       style={[commonStyles.spread, styles.row, styles.inset]}
     >
-      <PlaceName name={name} detail={area} isActive={isActive} />
+      <PlaceName
+        name={name}
+        detail={[ownTime, area].filter(Boolean).join(' · ')}
+        isActive={isActive}
+      />
       {weather && (
-        <View style={commonStyles.row}>
-          <ConditionIcon code={weather.code} isDay={weather.isDay} />
-          <Text size="heading" bold tabular style={styles.temperature}>
-            {format.temperature(weather.temp)}
-          </Text>
+        <View style={styles.weather}>
+          <View style={[commonStyles.row, Boolean(age) && styles.old]}>
+            <ConditionIcon code={weather.code} isDay={weather.isDay} />
+            <Text size="heading" bold tabular style={styles.temperature}>
+              {format.temperature(weather.temp)}
+            </Text>
+          </View>
+          {age && (
+            <Text size="caption" color="offline">
+              {age}
+            </Text>
+          )}
         </View>
       )}
     </Touchable>
@@ -105,6 +130,8 @@ export function EditableFavouriteRow({
 const styles = StyleSheet.create({
   row: { flex: 1, minHeight: 64, paddingVertical: space.sm },
   inset: { paddingRight: space.card },
+  weather: { alignItems: 'flex-end' },
+  old: { opacity: 0.55 },
   temperature: { minWidth: 44, textAlign: 'right' },
   buttons: { flexDirection: 'row', marginLeft: 'auto' },
 });

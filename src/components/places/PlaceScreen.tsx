@@ -18,7 +18,7 @@ import { colors, size, space } from '@/constants/theme';
 import { useLocale } from '@/lib/hooks/useLocale';
 import { usePlaceRefresh } from '@/lib/hooks/usePlaceRefresh';
 import type { PlaceQuery } from '@/lib/hooks/useSavedQuery';
-import { isAbroad } from '@/lib/places/abroad';
+import { skylineOf } from '@/lib/places/skyline';
 import { NEUTRAL_SKY } from '@/lib/weather/sky';
 import { TASHKENT, type Zone } from '@/lib/zone';
 
@@ -81,7 +81,7 @@ export function PlaceScreen({ query, skeleton, children }: Props): ReactElement 
 function NothingSavedHere({ query }: { query: PlaceQuery<unknown> }): ReactElement {
   return (
     <>
-      <Scene sky={NEUTRAL_SKY} isAbroad={isAbroad(query.place)} />
+      <Scene sky={NEUTRAL_SKY} skyline={skylineOf(query.place)} />
       <NothingSaved query={query} />
       <View style={commonStyles.stack}>
         <LastLocationNotice />

@@ -1,21 +1,24 @@
 import { useId, type ReactElement } from 'react';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import type { SkyPalette } from '@/constants/skies';
 import { colors } from '@/constants/theme';
+import type { Skyline } from '@/lib/places/skyline';
 
-import { Hills, Registan } from './Landscape';
 import { GROUND, HEIGHT, WIDTH } from './shapes';
+import { SKYLINES } from './skylines';
 import { SkyObjects } from './SkyObjects';
 
 interface Props {
   palette: SkyPalette;
+  skyline: Skyline;
   width: number;
-  isAbroad: boolean;
+  hasSun: boolean;
   isSkyBare: boolean;
 }
 
-export function Picture({ palette, width, isAbroad, isSkyBare }: Props): ReactElement {
+export function Picture({ palette, skyline, width, hasSun, isSkyBare }: Props): ReactElement {
+  const inks = { ...palette, dark: colors.ground, snow: colors.white };
   const sky = useId();
   const shadow = useId();
   return (
@@ -38,9 +41,18 @@ export function Picture({ palette, width, isAbroad, isSkyBare }: Props): ReactEl
         </LinearGradient>
       </Defs>
       <Rect width={WIDTH} height={HEIGHT - 2} fill={`url(#${sky})`} />
-      {!isSkyBare && <SkyObjects palette={palette} />}
-      <Hills palette={palette} />
-      {!isAbroad && <Registan palette={palette} />}
+      {!isSkyBare && <SkyObjects palette={hasSun ? palette : { ...palette, sun: undefined }} />}
+      {SKYLINES[skyline]().map(({ ink, d, opacity, line, dashes }, layer) => (
+        <Path
+          // A path of its own for each skyline: iOS keeps some props that a reused one has lost.
+          key={skyline + layer}
+          d={d}
+          opacity={opacity}
+          {...(line
+            ? { fill: 'none', stroke: inks[ink], strokeWidth: line, strokeDasharray: dashes }
+            : { fill: inks[ink] })}
+        />
+      ))}
       <Rect y={GROUND} width={WIDTH} height={HEIGHT - GROUND - 2} fill={palette.shade} />
       <Rect y={346} width={WIDTH} height={75} fill={`url(#${shadow})`} />
     </Svg>

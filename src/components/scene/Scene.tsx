@@ -5,6 +5,7 @@ import { FadeIn } from '@/components/ui/motion';
 import { useLayout } from '@/components/ui/useLayout';
 import { skies } from '@/constants/skies';
 import { space } from '@/constants/theme';
+import type { Skyline } from '@/lib/places/skyline';
 import type { Sky } from '@/lib/weather/sky';
 
 import { Picture } from './Picture';
@@ -12,7 +13,8 @@ import { GROUND, HEIGHT, WIDTH } from './shapes';
 
 interface Props {
   sky: Sky;
-  isAbroad?: boolean;
+  skyline?: Skyline;
+  hasSun?: boolean;
   /** White text, which stands in the sky. */
   children?: ReactNode;
 }
@@ -20,18 +22,30 @@ interface Props {
 // Below this line of the drawing, the sky is too light for white text.
 const TEXT_FLOOR = 250;
 
+// These reach above that line at the sides: text keeps between them or, if enlarged, above them.
+const TALL: Skyline[] = ['tashkent', 'mountains'];
+const TALL_SIDES = { width: 66, top: 188 };
+
 /** The sky reaches up behind the header, and the ground down behind whatever follows. */
-export function Scene({ sky, isAbroad = false, children }: Props): ReactElement {
+export function Scene({
+  sky,
+  skyline = 'samarkand',
+  hasSun = true,
+  children,
+}: Props): ReactElement {
   const { width, isCramped } = useLayout();
   const zoom = width / WIDTH;
   const palette = skies[sky];
   // Only a change of sky fades: a new screen appears whole.
   const [firstSky, setFirstSky] = useState<Sky | null>(sky);
   if (firstSky && firstSky !== sky) setFirstSky(null);
-  const bottom = Math.round((GROUND - HEIGHT) * zoom) - space.xs;
+  const isTall = TALL.includes(skyline);
+  const floor = isTall && isCramped ? TALL_SIDES.top : TEXT_FLOOR;
+  const paddingHorizontal = isTall && !isCramped ? TALL_SIDES.width * zoom : space.edge;
+  const bottom = Math.round((GROUND - HEIGHT) * zoom) - space.card;
 
   return (
-    <View style={{ paddingBottom: Math.round((GROUND - TEXT_FLOOR) * zoom) - space.xs }}>
+    <View style={{ paddingBottom: Math.round((GROUND - floor) * zoom) - space.card }}>
       <FadeIn
         trigger={!firstSky && sky}
         testID="sky"
@@ -40,9 +54,15 @@ export function Scene({ sky, isAbroad = false, children }: Props): ReactElement 
       >
         <View style={[styles.zenith, { backgroundColor: palette.sky[0] }]} />
         {/* Enlarged text would run into the sun and the clouds. */}
-        <Picture palette={palette} width={width} isAbroad={isAbroad} isSkyBare={isCramped} />
+        <Picture
+          palette={palette}
+          width={width}
+          skyline={skyline}
+          hasSun={hasSun}
+          isSkyBare={isCramped}
+        />
       </FadeIn>
-      <View style={styles.content}>{children}</View>
+      <View style={[styles.content, { paddingHorizontal }]}>{children}</View>
     </View>
   );
 }
@@ -54,7 +74,6 @@ const styles = StyleSheet.create({
   content: {
     alignItems: 'center',
     justifyContent: 'flex-end',
-    minHeight: 156,
-    paddingHorizontal: space.edge,
+    minHeight: 140,
   },
 });

@@ -3,8 +3,9 @@ export const WIDTH = 390;
 export const HEIGHT = 420;
 export const GROUND = 372;
 
-export function repeat(at: number[], shape: (x: number) => string): string {
-  return at.map(shape).join('');
+/** `count` values, `step` apart. */
+export function steps(first: number, step: number, count: number): number[] {
+  return Array.from({ length: count }, (_, position) => first + step * position);
 }
 
 export function box(x: number, half: number, top: number, bottom: number = GROUND): string {
@@ -32,6 +33,12 @@ export function onion(x: number, half: number, base: number, height: number): st
 export function poplar(x: number, height: number): string {
   const [top, waist, foot] = [GROUND - height, GROUND - height * 0.6, GROUND - 6];
   return `M${x} ${top}C${x + 8} ${waist} ${x + 7} ${foot} ${x} ${GROUND}C${x - 7} ${foot} ${x - 8} ${waist} ${x} ${top}Z`;
+}
+
+export function spruce(x: number, height: number): string {
+  const [top, waist] = [GROUND - height, GROUND - height * 0.58];
+  const [bough, neck, foot] = [height * 0.17, height * 0.1, height * 0.26];
+  return `M${x} ${top}L${x + bough} ${waist}H${x + neck}L${x + foot} ${GROUND}H${x - foot}L${x - neck} ${waist}H${x - bough}Z`;
 }
 
 /** One path with a mark at many spots of the sky: irregular, yet the same at every launch. */

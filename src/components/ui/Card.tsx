@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/constants/theme';
+import { space, type ColorName } from '@/constants/theme';
 
 import { commonStyles } from './commonStyles';
 import { Icon, type IconName } from './Icon';
@@ -9,21 +9,32 @@ import { Text } from './Text';
 
 interface Props {
   icon: IconName;
+  iconColor?: ColorName;
   title: string;
+  /** Shown in place of the title, which then only names the card to a screen reader. */
+  headline?: string;
   aside?: string;
   /** Lets the content reach the card's edges. */
   flush?: boolean;
   children: ReactNode;
 }
 
-export function Card({ icon, title, aside, flush, children }: Props): ReactElement {
+export function Card({
+  icon,
+  iconColor = 'accent',
+  title,
+  headline,
+  aside,
+  flush,
+  children,
+}: Props): ReactElement {
   return (
     <View role="region" aria-label={title} style={commonStyles.card}>
       <View style={[commonStyles.spread, styles.header]}>
         <View style={[commonStyles.row, styles.title]}>
-          <Icon name={icon} color="accent" />
+          <Icon name={icon} color={iconColor} />
           <Text role="heading" bold>
-            {title}
+            {headline || title}
           </Text>
         </View>
         {aside ? (

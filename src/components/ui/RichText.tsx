@@ -29,5 +29,5 @@ interface Props {
 /** Inside a `Text`: a translation with `<b>` parts, or links such as `<openMeteo>`. */
 export function RichText({ text, values }: Props): ReactElement {
   const { t } = useLocale();
-  return <Trans i18n={i18n} t={t} i18nKey={text} values={values} components={TAGS} />;
+  return <Trans i18n={i18n} defaults={t(text, values)} components={TAGS} />;
 }

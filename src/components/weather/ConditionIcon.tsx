@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
+import { useLayout } from '@/components/ui/useLayout';
 import { colors } from '@/constants/theme';
 import type { Measure } from '@/lib/numbers';
 import { conditionOf, type ConditionFamily } from '@/lib/weather/conditions';
@@ -32,6 +33,12 @@ const CLOUD: Layer = {
 };
 const HIGH_CLOUD: Layer = { ...CLOUD, color: colors.darkCloud, transform: 'translate(0 -4.5)' };
 
+const HEAVY_CLOUD: Layer = { ...HIGH_CLOUD, color: colors.heavyCloud };
+
+function flakes(...spots: string[]): Layer {
+  return { d: spots.map((spot) => `M${spot}h.6v.6h-.6Z`).join(''), color: colors.white };
+}
+
 const LAYERS: Record<ConditionFamily, (orb: Layer) => Layer[]> = {
   clear: (orb) => [orb],
   mostlyClear: (orb) => [orb, { ...CLOUD, transform: 'translate(-1 13) scale(0.6)' }],
@@ -52,21 +59,54 @@ const LAYERS: Record<ConditionFamily, (orb: Layer) => Layer[]> = {
     HIGH_CLOUD,
     { d: 'M11 24l-1.6 5M16.8 24l-1.6 5M22.6 24l-1.6 5', color: colors.rain },
   ],
-  snow: () => [
-    HIGH_CLOUD,
+  heavyRain: () => [
+    HEAVY_CLOUD,
     {
-      d: 'M9.5 24h.6v.6h-.6ZM15.7 24h.6v.6h-.6ZM21.9 24h.6v.6h-.6ZM12.6 28.4h.6v.6h-.6ZM18.8 28.4h.6v.6h-.6Z',
-      color: colors.white,
+      d: 'M8.5 23l-2.4 7.5M13 23l-2.4 7.5M17.5 23l-2.4 7.5M22 23l-2.4 7.5M26.5 23l-2.4 7.5',
+      color: colors.rain,
     },
+  ],
+  ice: () => [
+    HIGH_CLOUD,
+    { d: 'M9.5 24l-1.6 5M14 24l-1.6 5', color: colors.rain },
+    { d: 'M22 22.6v8M18.5 24.6l7 4M25.5 24.6l-7 4', color: colors.ice },
+  ],
+  snow: () => [HIGH_CLOUD, flakes('10 24', '15.7 27', '21.4 24')],
+  heavySnow: () => [
+    HEAVY_CLOUD,
+    flakes(
+      '7 23',
+      '12.8 23',
+      '18.6 23',
+      '24.4 23',
+      '9.9 26.4',
+      '15.7 26.4',
+      '21.5 26.4',
+      '12.8 29.8',
+      '18.6 29.8',
+    ),
+  ],
+  dust: () => [
+    { d: 'M11 12.5a6 6 0 1 1 10 0ZM4 17h17M25 17h3M8 22h20M5 27h3M12 27h12', color: colors.dust },
   ],
   thunder: () => [HIGH_CLOUD, { d: 'M16.6 18l-3.2 6h2.8l-.8 5l3.6-6.4h-3Z', color: colors.sun }],
   unknown: () => [{ d: 'M12 16h8', color: colors.muted }],
 };
 
 export function ConditionIcon({ code, isDay, size = 28 }: Props): ReactElement {
-  const layers = LAYERS[conditionOf(code).family](isDay === false ? MOON : SUN);
+  const { family } = conditionOf(code);
+  const layers = LAYERS[family](isDay === false ? MOON : SUN);
+  const side = size * useLayout().iconScale;
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 32 32">
+    // Keyed, because iOS keeps a transform that a reused path has lost.
+    <Svg
+      key={family}
+      aria-hidden
+      width={side}
+      height={side}
+      viewBox="0 0 32 32"
+      style={{ flexShrink: 0 }}
+    >
       {layers.map(({ color, ...shape }, layer) => (
         <Path
           key={layer}

@@ -2,33 +2,33 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { commonStyles } from '@/components/ui/commonStyles';
+import { Icon } from '@/components/ui/Icon';
 import { FadeIn } from '@/components/ui/motion';
 import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/components/ui/useLayout';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/lib/hooks/useLocale';
-import { MISSING } from '@/lib/i18n/formats';
-import type { Forecast, WeatherDay } from '@/lib/weather/types';
-import { hoursOn, localTime } from '@/lib/zone';
+import { isWet } from '@/lib/weather/conditions';
+import type { DaySummary } from '@/lib/weather/day';
+import type { Zone } from '@/lib/zone';
 
+import { dayFacts } from './dayFacts';
 import { HourStrip } from './HourStrip';
 import { conditionName, highAndLow } from './wording';
 
 const MORNING = 7;
 
-export function DayDetails({
-  forecast: { hours, zone },
-  day,
-}: {
-  forecast: Forecast;
-  day: WeatherDay;
-}): ReactElement {
+interface Props {
+  day: DaySummary;
+  zone: Zone;
+  isToday?: boolean;
+}
+
+export function DayDetails({ day, zone, isToday }: Props): ReactElement {
   const locale = useLocale();
-  const { isNarrow, isCramped } = useLayout();
-  const sunTimes = (['sunrise', 'sunset'] as const).map((event) => {
-    const time = day[event];
-    return `${locale.t(`weather.${event}`)} ${time === null ? MISSING : localTime(time, zone)}`;
-  });
+  const { isCramped } = useLayout();
+  const firstWetHour = day.hours.findIndex(({ code }) => isWet(code));
+  const openAt = firstWetHour < 0 ? MORNING : firstWetHour;
 
   return (
     <FadeIn testID="day-details">
@@ -39,15 +39,20 @@ export function DayDetails({
           </Text>
           <Text size="small">{highAndLow(locale, day).join(' · ')}</Text>
         </View>
-        <Text size="small" color="muted">
-          {sunTimes.join(isNarrow ? '\n' : ' · ')}
-        </Text>
+        {dayFacts(locale, day, zone).map(({ icon, text }) => (
+          <View key={icon} style={commonStyles.row}>
+            {!isCramped && (
+              <Icon name={icon} size={16} color={icon === 'umbrella-outline' ? 'rain' : 'muted'} />
+            )}
+            <Text size="small">{text}</Text>
+          </View>
+        ))}
       </View>
-      <HourStrip hours={hoursOn(day.date, hours, zone)} zone={zone} openAt={MORNING} />
+      <HourStrip hours={day.hours} zone={zone} openAt={isToday ? 0 : openAt} />
     </FadeIn>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: space.xxs, paddingHorizontal: space.card, paddingBottom: space.gap },
+  summary: { gap: space.xs, paddingHorizontal: space.card, paddingBottom: space.gap },
 });

@@ -1,60 +1,117 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ScrollIntoView } from '@/components/layout/ScrollScreen';
 import { spoken } from '@/components/ui/AccessibleGroup';
-import { commonStyles } from '@/components/ui/commonStyles';
+import { InlineIcon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TouchableGroup } from '@/components/ui/Touchable';
 import { useLayout } from '@/components/ui/useLayout';
 import { colors, space } from '@/constants/theme';
+import { isWeekend, type IsoDate } from '@/lib/calendar';
 import { useLocale } from '@/lib/hooks/useLocale';
+import type { Locale } from '@/lib/i18n/locale';
 import type { Range } from '@/lib/numbers';
-import type { Forecast, WeatherDay } from '@/lib/weather/types';
+import { isWet } from '@/lib/weather/conditions';
+import type { DaySummary } from '@/lib/weather/day';
+import { isFrost, isHeat, isStrongGust, showsChance } from '@/lib/weather/thresholds';
+import type { Zone } from '@/lib/zone';
 
 import { ConditionIcon } from './ConditionIcon';
 import { DayDetails } from './DayDetails';
 import { RangeBar } from './RangeBar';
-import { chanceOfRain, conditionName, highAndLow } from './wording';
+import { chanceOfRain, conditionName, highAndLow, temperatureColor } from './wording';
 
-interface Props {
-  forecast: Forecast;
-  day: WeatherDay;
-  isToday: boolean;
+interface FiguresProps {
+  day: DaySummary;
+  today: IsoDate;
   scale: Range | null;
 }
 
-interface FiguresProps extends Pick<Props, 'day' | 'scale'> {
-  name: string;
-  mayRain: boolean;
+function shownAmount({ format }: Locale, { code, amount }: DaySummary): string | undefined {
+  return amount && isWet(code) ? format.amount(amount) : undefined;
 }
 
-function DayFigures({ name, day, scale, mayRain }: FiguresProps): ReactElement {
-  const { format } = useLocale();
-  const { textScale } = useLayout();
-  const figure = { minWidth: 36 * textScale };
+function labelOf(locale: Locale, day: DaySummary, today: IsoDate): string {
+  const { t, format } = locale;
+  return spoken(
+    format.dayName(day.date, today, 'long'),
+    format.day(day.date),
+    conditionName(locale, day.code),
+    chanceOfRain(locale, day),
+    shownAmount(locale, day),
+    isStrongGust(day.gustKmh) && t('weather.gusts', { speed: format.wind(day.gustKmh) }),
+    ...highAndLow(locale, day),
+    isFrost(day.min) && t('weather.frost'),
+    isHeat(day.max) && t('weather.heat'),
+  );
+}
+
+export function DayRow({ day, today, scale, zone }: FiguresProps & { zone: Zone }): ReactElement {
+  const label = labelOf(useLocale(), day, today);
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <ScrollIntoView isEnabled={isOpen} style={[styles.day, isOpen && styles.open]}>
+      <TouchableGroup
+        label={label}
+        testID="day"
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={styles.row}
+      >
+        <DayFigures day={day} today={today} scale={scale} />
+      </TouchableGroup>
+      {isOpen && <DayDetails day={day} zone={zone} isToday={day.date === today} />}
+    </ScrollIntoView>
+  );
+}
+
+function DayFigures({ day, today, scale }: FiguresProps): ReactElement {
+  const locale = useLocale();
+  const { format } = locale;
+  const { textScale, isNarrow, isCramped } = useLayout();
+  const amount = shownAmount(locale, day);
+  const rain = [showsChance(day) && format.percent(day.rainChance), amount]
+    .filter(Boolean)
+    .join('\n');
+  const hasGusts = !amount && isStrongGust(day.gustKmh);
+  const figure = [styles.figure, { minWidth: (isNarrow ? 32 : 36) * textScale }];
 
   return (
     <>
-      <View style={[styles.outlook, { width: 32 + 100 * textScale }]}>
-        <View style={{ width: 66 * textScale }}>
-          <Text bold>{name}</Text>
-          <Text size="caption" color="muted">
-            {format.day(day.date)}
-          </Text>
-        </View>
-        <ConditionIcon code={day.code} />
-        {mayRain && (
-          <Text size="caption" color="rain">
-            {format.percent(day.rainChance)}
+      <View style={{ width: 77 * textScale }}>
+        <Text bold color={isWeekend(day.date) ? 'accent' : 'text'}>
+          {format.dayName(day.date, today, 'short')}
+        </Text>
+        <Text size="caption" color="muted">
+          {format.day(day.date)}
+        </Text>
+      </View>
+      <ConditionIcon code={day.code} />
+      <Text
+        size="caption"
+        color="rain"
+        style={!isCramped && { minWidth: (locale.unit === 'F' ? 66 : 46) * textScale }}
+      >
+        {rain}
+        {hasGusts && (
+          <Text size="caption" color="gust">
+            {rain && '\n'}
+            <InlineIcon name="weather-wind" /> {format.speed(day.gustKmh)}
           </Text>
         )}
-      </View>
-      <View style={[styles.range, { flexBasis: 120 * textScale }]}>
-        <Text color="muted" tabular style={[styles.figure, figure]}>
+      </Text>
+      <View style={[styles.range, { flexBasis: isCramped ? '100%' : 80 * textScale }]}>
+        <Text
+          color={temperatureColor(day.min, 'muted')}
+          bold={isFrost(day.min)}
+          tabular
+          style={figure}
+        >
           {format.temperature(day.min)}
         </Text>
         <RangeBar day={day} scale={scale} />
-        <Text bold tabular style={[styles.figure, figure]}>
+        <Text color={temperatureColor(day.max)} bold tabular style={figure}>
           {format.temperature(day.max)}
         </Text>
       </View>
@@ -62,43 +119,17 @@ function DayFigures({ name, day, scale, mayRain }: FiguresProps): ReactElement {
   );
 }
 
-export function DayRow({ forecast, day, isToday, scale }: Props): ReactElement {
-  const locale = useLocale();
-  const { t, format } = locale;
-  const [isOpen, setOpen] = useState(false);
-
-  const name = (length: 'short' | 'long'): string =>
-    isToday ? t('common.today') : format.weekday(day.date, length);
-  const rain = chanceOfRain(locale, day.rainChance);
-  const label = spoken(
-    name('long'),
-    format.day(day.date),
-    conditionName(locale, day.code),
-    rain,
-    ...highAndLow(locale, day),
-  );
-
-  return (
-    <View style={isOpen && styles.open}>
-      <View style={commonStyles.divider} />
-      <TouchableGroup
-        label={label}
-        testID="day"
-        aria-expanded={isOpen}
-        onPress={() => setOpen(!isOpen)}
-        style={[commonStyles.spread, styles.row]}
-      >
-        <DayFigures name={name('short')} day={day} scale={scale} mayRain={Boolean(rain)} />
-      </TouchableGroup>
-      {isOpen && <DayDetails forecast={forecast} day={day} />}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
+  day: { borderTopWidth: 1, borderTopColor: colors.hairline },
   open: { backgroundColor: colors.raised },
-  row: { columnGap: 0, paddingHorizontal: space.card, paddingVertical: space.sm },
-  outlook: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
-  range: { flexDirection: 'row', alignItems: 'center', gap: space.sm, flexGrow: 1, flexShrink: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xs,
+    paddingHorizontal: space.card,
+    paddingVertical: space.sm,
+  },
+  range: { flexDirection: 'row', alignItems: 'center', gap: space.xs + space.xxs, flexGrow: 1 },
   figure: { flexShrink: 0, textAlign: 'right' },
 });

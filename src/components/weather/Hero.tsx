@@ -1,65 +1,61 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Scene } from '@/components/scene/Scene';
 import { AccessibleGroup } from '@/components/ui/AccessibleGroup';
 import { commonStyles } from '@/components/ui/commonStyles';
 import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/components/ui/useLayout';
 import { space } from '@/constants/theme';
 import { fonts } from '@/constants/typography';
-import { useClock } from '@/lib/hooks/useClock';
 import { useLocale } from '@/lib/hooks/useLocale';
-import { isAbroad } from '@/lib/places/abroad';
-import type { Place } from '@/lib/places/types';
-import { skyAt } from '@/lib/weather/sky';
-import type { Forecast, Weather, WeatherDay } from '@/lib/weather/types';
+import type { DayExtremes, Weather } from '@/lib/weather/types';
 
 import { ConditionIcon } from './ConditionIcon';
-import { conditionName, highAndLow } from './wording';
+import { conditionName, highAndLow, highAndLowArrows } from './wording';
 
-interface Props {
-  place: Place;
-  forecast: Forecast;
-  weather: Weather;
-  day?: WeatherDay;
-}
+const LONG_NAME = 16;
 
-export function Hero({ place, forecast, weather, day }: Props): ReactElement {
+export function Hero({ weather, day }: { weather: Weather; day?: DayExtremes }): ReactElement {
   const locale = useLocale();
-  const { isCramped } = useLayout();
-  const sky = useClock((now) => skyAt(forecast, now));
-  const temperature = locale.format.temperature(weather.temp);
+  const { t, format } = locale;
+  const { isNarrow, isCramped } = useLayout();
+  const temperature = format.temperature(weather.temp);
   const condition = conditionName(locale, weather.code);
-  const extremes = day ? highAndLow(locale, day) : [];
+  const conditionSize = condition.length > LONG_NAME ? 'lead' : 'heading';
+  const feelsLike =
+    weather.feelsLike !== null &&
+    `${t('weather.feelsLike')} ${format.temperature(weather.feelsLike)}`;
 
   return (
-    <Scene sky={sky} isAbroad={isAbroad(place, forecast.zone)}>
-      <AccessibleGroup label={[temperature, condition, ...extremes]} style={styles.hero}>
-        <Text testID="temperature" size="temperature" color="white" style={styles.temperature}>
-          {temperature}
+    <AccessibleGroup
+      label={[temperature, condition, feelsLike, ...(day ? highAndLow(locale, day) : [])]}
+      style={styles.hero}
+    >
+      <Text testID="temperature" size="temperature" color="white" style={styles.temperature}>
+        {temperature}
+      </Text>
+      <View style={[!isCramped && commonStyles.row, styles.condition]}>
+        <ConditionIcon code={weather.code} isDay={weather.isDay} />
+        <Text size={isCramped ? 'body' : conditionSize} color="white" bold centered>
+          {condition}
         </Text>
-        <View style={[!isCramped && commonStyles.row, styles.condition]}>
-          <ConditionIcon code={weather.code} isDay={weather.isDay} />
-          <Text size={isCramped ? 'body' : 'heading'} color="white" bold centered>
-            {condition}
-          </Text>
-        </View>
-        <Text color="white" centered>
-          {extremes.join(isCramped ? '\n' : ' · ')}
-        </Text>
-      </AccessibleGroup>
-    </Scene>
+      </View>
+      <Text size={isNarrow ? 'small' : 'body'} color="white" centered>
+        {[feelsLike, day && highAndLowArrows(locale, day)]
+          .filter(Boolean)
+          .join(isCramped ? '\n' : ' · ')}
+      </Text>
+    </AccessibleGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', alignSelf: 'stretch', gap: space.xxs },
+  hero: { alignItems: 'center', alignSelf: 'stretch' },
   // The padding balances the degree sign, so that the digits look centred.
   temperature: {
     fontFamily: fonts.thin,
-    paddingLeft: space.xl,
-    paddingRight: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
     letterSpacing: -3,
   },
   condition: { alignItems: 'center', maxWidth: '100%' },

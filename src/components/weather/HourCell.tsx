@@ -6,10 +6,11 @@ import { InlineIcon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/lib/hooks/useLocale';
+import { isStrongGust } from '@/lib/weather/thresholds';
 import type { WeatherHour } from '@/lib/weather/types';
 
 import { ConditionIcon } from './ConditionIcon';
-import { chanceOfRain, conditionName } from './wording';
+import { chanceOfRain, conditionName, temperatureColor, windIcon, windName } from './wording';
 
 /** How far the temperature curve climbs from the coldest hour to the warmest. */
 export const CURVE_RISE = 18;
@@ -29,19 +30,22 @@ interface Props {
 export function HourCell({ hour, title, isNow, width, lift }: Props): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
-  const rain = chanceOfRain(locale, hour.rainChance);
-  const says = [
+  const rain = chanceOfRain(locale, hour);
+  const gusts =
+    isStrongGust(hour.gustKmh) && t('weather.gusts', { speed: format.wind(hour.gustKmh) });
+  const label = [
     title,
     format.temperature(hour.temp),
     conditionName(locale, hour.code),
     rain,
-    `${t('weather.wind')} ${format.wind(hour.windKmh)}`,
+    `${windName(locale, hour.windFrom)} ${format.wind(hour.windKmh)}`,
+    gusts,
     `${t('weather.humidity')} ${format.percent(hour.humidity)}`,
   ];
   const onTheCurve = { paddingTop: CURVE_RISE - lift, paddingBottom: POINT_ROOM + lift };
 
   return (
-    <AccessibleGroup label={says} testID="hour" style={[styles.cell, { width }]}>
+    <AccessibleGroup label={label} testID="hour" style={[styles.cell, { width }]}>
       <Text size="small" color={isNow ? 'accent' : 'muted'} tabular style={styles.title}>
         {title}
       </Text>
@@ -51,12 +55,14 @@ export function HourCell({ hour, title, isNow, width, lift }: Props): ReactEleme
           {format.percent(hour.rainChance)}
         </Text>
       )}
-      <Text bold style={[styles.temperature, onTheCurve]}>
+      <Text bold color={temperatureColor(hour.temp)} style={[styles.temperature, onTheCurve]}>
         {format.temperature(hour.temp)}
       </Text>
-      <Text size="caption" color="muted" centered>
-        <InlineIcon name="weather-wind" />
-        {` ${format.speed(hour.windKmh)}\n`}
+      <Text size="caption" color={gusts ? 'gust' : 'muted'}>
+        <InlineIcon name={windIcon(hour.windFrom)} />
+        {` ${format.speed(hour.windKmh)}`}
+      </Text>
+      <Text size="caption" color="muted">
         <InlineIcon name="weather-humidity" />
         {` ${format.percent(hour.humidity)}`}
       </Text>

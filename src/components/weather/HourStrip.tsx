@@ -21,7 +21,7 @@ interface Props {
   children?: ReactNode;
 }
 
-const CELL_WIDTH = 54;
+const CELL_WIDTH = 53;
 
 // A smaller change must not look like a steep one.
 const DEGREES_FOR_FULL_RISE = 5;
@@ -55,7 +55,7 @@ export function HourStrip({
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={() =>
-        strip.current?.scrollTo({ x: openAt * cellWidth, animated: false })
+        openAt > 0 && strip.current?.scrollTo({ x: openAt * cellWidth, animated: false })
       }
       contentContainerStyle={styles.content}
     >
@@ -66,7 +66,7 @@ export function HourStrip({
           const title = isNow ? t('common.now') : localTime(hour.time, zone);
           return (
             <HourCell
-              key={cell}
+              key={hour.time}
               hour={hour}
               title={title}
               isNow={isNow}

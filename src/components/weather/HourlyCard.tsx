@@ -1,109 +1,78 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { spoken } from '@/components/ui/AccessibleGroup';
+import { ScrollIntoView } from '@/components/layout/ScrollScreen';
 import { Card } from '@/components/ui/Card';
-import { commonStyles } from '@/components/ui/commonStyles';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { TouchableGroup } from '@/components/ui/Touchable';
-import { useLayout } from '@/components/ui/useLayout';
-import { colors, radius, space } from '@/constants/theme';
+import type { IconName } from '@/components/ui/Icon';
+import { colors, space, type ColorName } from '@/constants/theme';
 import { dayAfter } from '@/lib/calendar';
 import { useLocale } from '@/lib/hooks/useLocale';
-import { dayOn, hoursToMidnight, isLateEvening } from '@/lib/weather/outlook';
-import type { Forecast, Weather, WeatherDay, WeatherHour } from '@/lib/weather/types';
-import { localDate } from '@/lib/zone';
+import { sentenceOf } from '@/lib/i18n/headline';
+import { headlineOf, type Statement } from '@/lib/weather/headline';
+import type { Outlook } from '@/lib/weather/outlook';
+import { hoursOn } from '@/lib/zone';
 
-import { ConditionIcon } from './ConditionIcon';
 import { DayDetails } from './DayDetails';
 import { HourStrip } from './HourStrip';
-import { conditionName, highAndLow } from './wording';
+import { TomorrowTile } from './TomorrowTile';
 
-interface Props {
-  forecast: Forecast;
-  hour: WeatherHour;
-  /** Shown as "Now", so that the strip agrees with the big temperature. */
-  weather: Weather;
-}
+const ICONS: Record<Statement['kind'] | 'none', [IconName, ColorName]> = {
+  ice: ['warning-outline', 'offline'],
+  thunder: ['umbrella-outline', 'offline'],
+  dust: ['warning-outline', 'offline'],
+  smog: ['warning-outline', 'offline'],
+  gusts: ['weather-wind', 'gust'],
+  rain: ['umbrella-outline', 'rain'],
+  rainPossible: ['umbrella-outline', 'rain'],
+  snow: ['snow-outline', 'rain'],
+  snowPossible: ['snow-outline', 'rain'],
+  heat: ['thermometer-outline', 'heat'],
+  cold: ['thermometer-outline', 'frost'],
+  frost: ['thermometer-outline', 'frost'],
+  change: ['thermometer-outline', 'accent'],
+  fog: ['weather-fog', 'accent'],
+  sun: ['sunny-outline', 'sun'],
+  dry: ['partly-sunny-outline', 'accent'],
+  none: ['time-outline', 'accent'],
+};
 
-export function HourlyCard({ forecast, hour, weather }: Props): ReactElement {
-  const { t, unit } = useLocale();
+export function HourlyCard({ outlook }: { outlook: Outlook }): ReactElement {
+  const locale = useLocale();
   const [isTomorrowOpen, setTomorrowOpen] = useState(false);
-  const hours = [{ ...hour, ...weather }, ...hoursToMidnight(forecast, hour).slice(1)];
-  const tomorrow =
-    isLateEvening(forecast, hour) && dayOn(forecast, dayAfter(localDate(hour.time, forecast.zone)));
+  const { zone, today, now } = outlook;
+  const hours = [now, ...hoursOn(today, outlook.hours, zone).slice(1)];
+  const tomorrow = outlook.days.find(({ date }) => date === dayAfter(today));
+  const statements = headlineOf(outlook);
+  const headline = statements.map((statement) => sentenceOf(locale, statement, outlook)).join('\n');
+  const [icon, iconColor] = ICONS[statements[0]?.kind ?? 'none'];
 
   return (
     <Card
       flush
-      icon="time-outline"
-      title={t('weather.hourly')}
-      aside={t('weather.windIn', { unit: t(`units.speed.${unit}`) })}
+      icon={icon}
+      iconColor={iconColor}
+      title={locale.t('weather.hourly')}
+      headline={headline}
     >
-      <HourStrip hours={hours} zone={forecast.zone} startsNow>
+      <HourStrip hours={hours} zone={zone} startsNow>
         {tomorrow && (
           <TomorrowTile
             day={tomorrow}
+            zone={zone}
             isOpen={isTomorrowOpen}
             onPress={() => setTomorrowOpen(!isTomorrowOpen)}
           />
         )}
       </HourStrip>
       {tomorrow && isTomorrowOpen && (
-        <View style={styles.tomorrow}>
-          <DayDetails forecast={forecast} day={tomorrow} />
-        </View>
+        <ScrollIntoView isEnabled style={styles.tomorrow}>
+          <DayDetails day={tomorrow} zone={zone} />
+        </ScrollIntoView>
       )}
     </Card>
   );
 }
 
-interface TileProps {
-  day: WeatherDay;
-  isOpen: boolean;
-  onPress: () => void;
-}
-
-function TomorrowTile({ day, isOpen, onPress }: TileProps): ReactElement {
-  const locale = useLocale();
-  const { t, format } = locale;
-  const { isNarrow } = useLayout();
-  const label = spoken(
-    t('common.tomorrow'),
-    conditionName(locale, day.code),
-    ...highAndLow(locale, day),
-  );
-
-  return (
-    <TouchableGroup
-      label={label}
-      aria-expanded={isOpen}
-      onPress={onPress}
-      style={[!isNarrow && commonStyles.row, styles.tile]}
-    >
-      <ConditionIcon code={day.code} size={38} />
-      <View>
-        <Text size="small" color="muted" centered={isNarrow}>
-          {t('common.tomorrow')}
-        </Text>
-        <Text bold>
-          {format.temperature(day.max)} <Text color="muted">{format.temperature(day.min)}</Text>
-        </Text>
-      </View>
-      <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} color="muted" />
-    </TouchableGroup>
-  );
-}
-
 const styles = StyleSheet.create({
-  tile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginHorizontal: space.xs,
-    paddingHorizontal: space.xs,
-    borderRadius: radius.tile,
-    backgroundColor: colors.raised,
-  },
   tomorrow: { paddingTop: space.edge, backgroundColor: colors.raised },
 });

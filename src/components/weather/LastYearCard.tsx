@@ -1,18 +1,23 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
+import { AccessibleGroup } from '@/components/ui/AccessibleGroup';
 import { commonStyles } from '@/components/ui/commonStyles';
 import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/components/ui/useLayout';
+import { space } from '@/constants/theme';
 import { useLastYear } from '@/lib/hooks/useLastYear';
 import { useLocale } from '@/lib/hooks/useLocale';
+import type { Locale } from '@/lib/i18n/locale';
 import type { Place } from '@/lib/places/types';
-import type { WeatherDay } from '@/lib/weather/types';
+import type { DayExtremes } from '@/lib/weather/types';
 import { shownDifference } from '@/lib/weather/units';
 
-function comparisonOf(difference: number): 'warmer' | 'cooler' | 'same' {
-  if (difference === 0) return 'same';
-  return difference > 0 ? 'warmer' : 'cooler';
+import { highAndLow, highAndLowArrows } from './wording';
+
+function comparisonOf({ t }: Locale, difference: number): string {
+  if (difference === 0) return t('weather.same');
+  return t(difference > 0 ? 'weather.warmer' : 'weather.cooler', { degrees: Math.abs(difference) });
 }
 
 export function LastYearCard({
@@ -20,30 +25,63 @@ export function LastYearCard({
   today,
 }: {
   place: Place;
-  today: WeatherDay;
+  today: DayExtremes;
 }): ReactElement | null {
-  const { t, format, unit } = useLocale();
-  const past = useLastYear(place, today.date);
-  if (!past) return null;
-  const difference = today.max === null ? null : shownDifference(today.max, past.max, unit);
+  const locale = useLocale();
+  const { t, format, unit } = locale;
+  const { isCramped } = useLayout();
+  const { lastYear, isLoading } = useLastYear(place, today.date);
+  const frame = [commonStyles.card, !isCramped && styles.wide];
+  // Its place is held, so that the dollar does not jump.
+  if (!lastYear) return isLoading ? <View style={frame} /> : null;
+
+  const title = t('weather.lastYear');
+  const date = format.date(lastYear.date);
+  const difference = today.max === null ? null : shownDifference(today.max, lastYear.max, unit);
 
   return (
-    <Card icon="calendar-outline" title={t('weather.lastYear')} aside={format.date(past.date)}>
-      <View style={commonStyles.spread}>
-        <Text>
-          {t('weather.high')} <Text bold>{format.temperature(past.max)}</Text>
-          {' · '}
-          {t('weather.low')} <Text bold>{format.temperature(past.min)}</Text>
-        </Text>
-        {difference !== null && (
-          <Text size="heading" bold>
-            {format.change(difference, 0)}°{' '}
-            <Text size="small" color="muted">
-              {t(`weather.${comparisonOf(difference)}`)}
-            </Text>
+    <View role="region" aria-label={title} style={frame}>
+      <AccessibleGroup
+        label={[
+          title,
+          date,
+          ...highAndLow(locale, lastYear),
+          difference !== null && comparisonOf(locale, difference),
+        ]}
+        style={[!isCramped && styles.sideBySide, styles.content]}
+      >
+        <View style={!isCramped && commonStyles.fill}>
+          <Text size="caption" color="muted">
+            {title}
           </Text>
+          <View style={styles.extremes}>
+            <Text bold>{highAndLowArrows(locale, lastYear)}</Text>
+            <Text size="caption" color="muted">
+              {date}
+            </Text>
+          </View>
+        </View>
+        {difference !== null && (
+          <View style={!isCramped && styles.difference}>
+            {/* Alone, "+3°" would read as a temperature. */}
+            <Text size="caption" color="muted">
+              {t('weather.difference')}
+            </Text>
+            <Text size="lead" bold>
+              {format.change(difference, 0)}°
+            </Text>
+          </View>
         )}
-      </View>
-    </Card>
+      </AccessibleGroup>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Far more than the dollar, which so gets only the room that it needs.
+  wide: { flex: 100 },
+  content: { flexGrow: 1, paddingHorizontal: space.edge, paddingVertical: space.sm },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  extremes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
+  difference: { alignItems: 'flex-end' },
+});

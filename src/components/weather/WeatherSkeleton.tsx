@@ -6,17 +6,17 @@ import { commonStyles } from '@/components/ui/commonStyles';
 import { Grid } from '@/components/ui/Grid';
 import { SkeletonBlock, SkeletonCards } from '@/components/ui/Skeleton';
 import { space } from '@/constants/theme';
-import { isAbroad } from '@/lib/places/abroad';
+import { skylineOf } from '@/lib/places/skyline';
 import type { Place } from '@/lib/places/types';
 import { NEUTRAL_SKY } from '@/lib/weather/sky';
 
-/** The hours, the figures, last year and the days. */
-const CARD_HEIGHTS = [186, 56, 82, 786];
+/** The hours, last year and the days. */
+const CARD_HEIGHTS = [186, 54, 818];
 
 export function WeatherSkeleton({ place }: { place: Place }): ReactElement {
   return (
     <>
-      <Scene sky={NEUTRAL_SKY} isAbroad={isAbroad(place)}>
+      <Scene sky={NEUTRAL_SKY} skyline={skylineOf(place)}>
         <View style={styles.hero}>
           <SkeletonBlock width={132} height={80} />
           <SkeletonBlock width={104} height={22} />
@@ -26,7 +26,7 @@ export function WeatherSkeleton({ place }: { place: Place }): ReactElement {
       <View style={commonStyles.stack}>
         <Grid columns={3}>
           {[0, 1, 2].map((chip) => (
-            <SkeletonBlock key={chip} width="100%" height={54} />
+            <SkeletonBlock key={chip} width="100%" height={50} />
           ))}
         </Grid>
       </View>

@@ -8,7 +8,12 @@ function hasValues({ aqi, concentration }: AirHour): boolean {
 }
 
 /** Half past goes to the later hour. Once the values have ended there is none: they are out of date. */
-export function nearestHour({ hours }: AirSeries, now: number): AirHour | undefined {
+export function nearestHour(
+  { hours, fetchedAt }: AirSeries,
+  clockTime: number,
+): AirHour | undefined {
+  // Only a wrong clock is earlier than the stored hours.
+  const now = clockTime < (hours[0]?.time ?? 0) ? fetchedAt : clockTime;
   const nearest = hours.find(({ time }) => isYoungerThan(HOUR, time, now + HOUR / 2));
   return nearest && hours.some((hour) => hour.time >= nearest.time && hasValues(hour))
     ? nearest

@@ -9,6 +9,12 @@ export function useActiveId(): string {
   return useSettings(({ activePlaceId }) => validActiveId(favourites, activePlaceId));
 }
 
+/** A React key that changes with the place, but not when a fix moves within its town. */
+export function usePlaceIdentity(): string {
+  const id = useActiveId();
+  return `${id}/${useActivePlace()?.name}`;
+}
+
 export function useActivePlace(): Place | undefined {
   const favourites = usePlaces((places) => places.favourites);
   const latestFix = usePlaces((places) => places.fixes[0]);

@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 import { SECOND, type IsoDate } from '../calendar';
+import { currentTime } from '../clock';
 import { localDate, type Zone } from '../zone';
 
 function subscribe(onTick: () => void): () => void {
@@ -19,7 +20,7 @@ function subscribe(onTick: () => void): () => void {
  * `select` must give a primitive or an object that exists already.
  */
 export function useClock<T>(select: (now: number) => T): T {
-  return useSyncExternalStore(subscribe, () => select(Date.now()));
+  return useSyncExternalStore(subscribe, () => select(currentTime()));
 }
 
 export function useToday(zone: Zone): IsoDate {

@@ -1,22 +1,35 @@
 import { useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
+import { correctClock, currentTime } from '../clock';
 import { isOld } from '../freshness';
 import type { Place } from '../places/types';
 import { savedQueryOptions } from '../queries/options';
 import type { Sources } from '../sources/types';
+import { momentAt, type WeatherMoment } from '../weather/moment';
 import type { Forecast } from '../weather/types';
 
+import { useClock } from './useClock';
 import { useIsOnline, usePlaceQuery, type PlaceQuery } from './useSavedQuery';
 import { useSources } from './useSources';
 
 function forecastQuery(sources: Sources, place: Place): UseQueryOptions<Forecast> {
-  return savedQueryOptions('forecast', (signal) => sources.forecast(place, signal), place);
+  async function fetch(signal: AbortSignal): Promise<Forecast> {
+    const forecast = await sources.forecast(place, signal);
+    correctClock(forecast);
+    return forecast;
+  }
+  return savedQueryOptions('forecast', fetch, place);
 }
 
 export function useForecast(place: Place): PlaceQuery<Forecast> {
   const sources = useSources();
   return usePlaceQuery(place, (at) => forecastQuery(sources, at));
+}
+
+export function useWeatherMoment(forecast: Forecast | undefined): WeatherMoment | undefined {
+  return useClock(useShallow((now) => forecast && momentAt(forecast, now)));
 }
 
 /** Never fetches. */
@@ -36,7 +49,8 @@ export function useRenewOldForecasts(places: Place[]): void {
       for (const place of places) {
         const options = forecastQuery(sources, place);
         const saved = queryClient.getQueryData<Forecast>(options.queryKey);
-        if (isWanted && (!saved || isOld(saved, Date.now()))) await queryClient.fetchQuery(options);
+        if (isWanted && (!saved || isOld(saved, currentTime())))
+          await queryClient.fetchQuery(options);
       }
     }
     // The first failure ends it, and the remaining rows keep their dates.

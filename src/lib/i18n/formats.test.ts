@@ -12,7 +12,7 @@ test('temperatures are converted first, then rounded away from zero, and are nev
 });
 
 test('wind follows the unit', () => {
-  expect([celsius.wind(20), fahrenheit.wind(20)]).toEqual(['20 km/h', '12 mph']);
+  expect([celsius.wind(20), fahrenheit.wind(20)]).toEqual(['20\u00a0km/h', '12\u00a0mph']);
 });
 
 test.each(['temperature', 'speed', 'wind', 'percent', 'whole', 'concentration', 'money'])(

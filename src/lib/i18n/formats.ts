@@ -2,12 +2,18 @@ import { DAY, monthOf, weekdayOf, type IsoDate } from '../calendar';
 import { NAME_FIELD, type Language } from '../language';
 import { isPresent, type Measure } from '../numbers';
 import type { Place } from '../places/types';
+import type { Amount } from '../weather/day';
 import { wholeDegrees, wholeSpeed, type Unit } from '../weather/units';
 import { localDate, localTime, type Zone } from '../zone';
 
 import { TRANSLATIONS } from './translations';
 
 export const MISSING = '—';
+
+const PER_INCH = { rain: 25.4, snow: 2.54 };
+
+/** `until` is as in `until Friday`, for which Russian and Uzbek change the word itself. */
+type WeekdayForm = 'short' | 'long' | 'until';
 
 type MeasureFormat = (value: Measure | undefined) => string;
 
@@ -18,6 +24,8 @@ export interface Formats {
   speed: MeasureFormat;
   /** From km/h, as `12 km/h`. */
   wind: MeasureFormat;
+  /** As `6.6 mm`, `14 cm` or `0.26 in`. */
+  amount(amount: Amount): string;
   percent: MeasureFormat;
   whole: MeasureFormat;
   /** As `6.2` or `43`: a decimal only where it tells something. */
@@ -34,7 +42,9 @@ export interface Formats {
   dayAndTime(time: number, zone: Zone): string;
   /** As `18:40` on the same day, and with its date on any other. */
   stamp(time: number, zone: Zone, today: IsoDate): string;
-  weekday(date: IsoDate, length: 'short' | 'long'): string;
+  /** Shorter: as `18:40` on the same day, and as `14 Oct` on any other. */
+  age(time: number, zone: Zone, today: IsoDate): string;
+  weekday(date: IsoDate, form: WeekdayForm): string;
   /** `Today`, `Tomorrow` or the weekday. */
   dayName(date: IsoDate, today: IsoDate, length: 'short' | 'long'): string;
   placeName(place: Place): string;
@@ -68,8 +78,20 @@ export function createFormats(language: Language, unit: Unit): Formats {
     return unbreakable(`${day(localDate(time, zone))}, ${localTime(time, zone)}`);
   }
 
-  function weekday(date: IsoDate, length: 'short' | 'long'): string {
-    return notation.weekdays[length][weekdayOf(date)] ?? MISSING;
+  /** Decimals only where they tell something. */
+  function brief(value: number, decimals: number = value < 10 ? 1 : 0): string {
+    return String(Number(value.toFixed(decimals))).replace('.', notation.decimalMark);
+  }
+
+  function amount({ kind, value }: Amount): string {
+    const inches = Math.max(0.01, value / PER_INCH[kind]);
+    return unbreakable(
+      `${unit === 'F' ? brief(inches, inches < 1 ? 2 : 1) : brief(value)} ${units[kind][unit]}`,
+    );
+  }
+
+  function weekday(date: IsoDate, form: WeekdayForm): string {
+    return notation.weekdays[form][weekdayOf(date)] ?? MISSING;
   }
 
   function placeArea({ name, region = '', country, source }: Place): string {
@@ -81,10 +103,11 @@ export function createFormats(language: Language, unit: Unit): Formats {
   return {
     temperature: orMissing((celsius) => `${number(wholeDegrees(celsius, unit))}°`),
     speed: orMissing((kmh) => number(wholeSpeed(kmh, unit))),
-    wind: orMissing((kmh) => `${wholeSpeed(kmh, unit)} ${units.speed[unit]}`),
+    wind: orMissing((kmh) => unbreakable(`${wholeSpeed(kmh, unit)} ${units.speed[unit]}`)),
+    amount,
     percent: orMissing((value) => `${number(value)}%`),
     whole: orMissing((value) => number(value)),
-    concentration: orMissing((value) => number(value, value < 10 ? 1 : 0).replace(/\D0$/, '')),
+    concentration: orMissing(brief),
     money: orMissing((value) =>
       number(value, 2).replace(/\B(?=(\d{3})+\D)/g, notation.thousandsMark),
     ),
@@ -95,6 +118,10 @@ export function createFormats(language: Language, unit: Unit): Formats {
     dayAndTime,
     stamp: (time, zone, today) =>
       (localDate(time, zone) === today ? localTime : dayAndTime)(time, zone),
+    age: (time, zone, today) =>
+      localDate(time, zone) === today
+        ? localTime(time, zone)
+        : unbreakable(day(localDate(time, zone))),
     weekday,
     dayName: (date, today, length) =>
       [common.today, common.tomorrow][(Date.parse(date) - Date.parse(today)) / DAY] ??

@@ -12,7 +12,7 @@ const slotsOf = (text) => [...new Set(text.match(/{{\w+}}|<\/?\w+>/g))].sort();
 
 // Names and codes that are the same in every language.
 const UNTRANSLATED =
-  /{{\w+}}|<\/?\w+>|Sabo|Open-Meteo(\.com)?|Copernicus|GeoNames|SimpleMaps|OpenStreetMap|ODbL|\b[A-Z\d]+\b/g;
+  /{{\w+}}|<\/?\w+>|Sabo|Open-Meteo(\.com)?|Copernicus|GeoNames|SimpleMaps|OpenStreetMap|ODbL|^mm$|\b[A-Z\d]+\b/g;
 
 test.each([
   [['uz-Cyrl-UZ'], 'uz'],

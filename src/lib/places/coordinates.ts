@@ -20,9 +20,17 @@ export function isSamePlace(a: Coordinates, b: Coordinates): boolean {
 }
 
 /** Treats the ground as flat, which is exact enough over the tens of kilometres compared here. */
-function distanceKm(a: Coordinates, b: Coordinates): number {
-  const eastward = (a.lon - b.lon) * Math.cos((((a.lat + b.lat) / 2) * Math.PI) / 180);
-  return Math.hypot(a.lat - b.lat, eastward) * KM_PER_DEGREE;
+function degreesEast(from: Coordinates, to: Coordinates): number {
+  return (to.lon - from.lon) * Math.cos((((from.lat + to.lat) / 2) * Math.PI) / 180);
+}
+
+export function distanceKm(from: Coordinates, to: Coordinates): number {
+  return Math.hypot(to.lat - from.lat, degreesEast(from, to)) * KM_PER_DEGREE;
+}
+
+/** In degrees clockwise from north. */
+export function bearing(from: Coordinates, to: Coordinates): number {
+  return (Math.atan2(degreesEast(from, to), to.lat - from.lat) * 180) / Math.PI;
 }
 
 /** Nearest first. */

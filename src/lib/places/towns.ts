@@ -4,10 +4,26 @@ import { NAME_FIELD, type Language } from '../language';
 import { createFilter } from '../search/filter';
 import { TASHKENT } from '../zone';
 
-import type { BundledTown, Place } from './types';
+import { isSamePlace, within } from './coordinates';
+import { MOUNTAIN_PLACES } from './mountains';
+import type { BundledTown, Coordinates, Place } from './types';
 
-/** In each region the capital comes first. */
-export const TOWNS: readonly BundledTown[] = townsFile;
+/** Tashkent comes first, and in each region its capital. */
+export const TOWNS = townsFile as [BundledTown, ...BundledTown[]];
+
+export const [CAPITAL] = TOWNS;
+
+// Farther off, the height and so the weather are another's.
+const MOUNTAIN_REACH_KM = 3;
+
+export function mountainPlaceNear(position: Coordinates): BundledTown | undefined {
+  return within(MOUNTAIN_REACH_KM, position, MOUNTAIN_PLACES)[0];
+}
+
+/** By position, so that all places which share their saved data ask for the same height. */
+export function elevationAt(position: Coordinates): number | undefined {
+  return MOUNTAIN_PLACES.find((place) => isSamePlace(place, position))?.elevation;
+}
 
 // prettier-ignore
 export const REGION_CODES = [

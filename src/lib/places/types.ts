@@ -29,6 +29,8 @@ export interface BundledTown extends Coordinates, Names {
   regionCode: string;
   /** Former names and other spellings, for the filter alone. */
   aliases?: string[];
+  /** In metres, where a kilometre of rounding would change it by much. */
+  elevation?: number;
 }
 
 /** `lapsed`: there is no permission, and this was not the moment to ask for it. */

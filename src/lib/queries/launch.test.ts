@@ -1,26 +1,69 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import version1 from '../../../test/stored/version-1.json';
+import version2 from '../../../test/stored/version-2.json';
 import { settle, storage } from '../../../test/support/storage';
 import { usePlaces } from '../stores/places';
 import { useSettings } from '../stores/settings';
 
 import { keepStored, launch } from './launch';
 
-// A stored sample never changes: it is what users have on their phones.
-test('all that format version 1 stored opens whole', async () => {
-  const rows = Object.entries(version1);
-  storage.reset(Object.fromEntries(rows.map(([name, row]) => [name, JSON.stringify(row)])));
+/** By row name, all that the app holds after a launch on these rows. */
+async function open(sample) {
+  storage.reset(mapValues(sample, JSON.stringify));
   const queryClient = new QueryClient();
   await launch(queryClient);
   const quit = keepStored(queryClient);
   await settle();
   quit();
-
-  const opened = [
+  return Object.fromEntries([
     ['sabo/settings', useSettings.getState()],
     ['sabo/places', usePlaces.getState()],
     ...queryClient.getQueriesData({}).map(([key, data]) => [`sabo/cache/${key.join('/')}`, data]),
-  ];
-  expect(new Map(opened)).toEqual(new Map(rows.map(([name, { data }]) => [name, data])));
+  ]);
+}
+
+function mapValues(rows, change) {
+  return Object.fromEntries(Object.entries(rows).map(([name, row]) => [name, change(row)]));
+}
+
+// A stored sample never changes: it is what users have on their phones.
+test('all that version 2 stored opens whole', async () => {
+  expect(await open(version2)).toEqual(mapValues(version2, ({ data }) => data));
+});
+
+const FORECAST = 'sabo/cache/forecast/38.72,-9.13';
+
+test('all that version 1 stored opens whole, with what it lacked missing', async () => {
+  const stored = mapValues(version1, ({ data }) => data);
+  const { current, hours, days } = stored[FORECAST];
+  expect(await open(version1)).toEqual({
+    ...stored,
+    [FORECAST]: {
+      ...stored[FORECAST],
+      clockError: 0,
+      elevation: null,
+      current: { ...current, windFrom: null },
+      hours: [{ ...hours[0], windFrom: null, gustKmh: null, rainMm: null, snowCm: null }],
+      // A day's chance is summed from its hours.
+      days: [{ ...days[0], rainChance: undefined }],
+    },
+  });
+});
+
+test('a version 1 forecast’s rain moves to the hour of its chance', async () => {
+  const { data } = version1[FORECAST];
+  const [first] = data.hours;
+  const hours = [
+    [1, 90],
+    [63, 0],
+    [2, 0],
+  ].map(([code, rainChance], hour) => ({
+    ...first,
+    time: first.time + hour * 3_600_000,
+    code,
+    rainChance,
+  }));
+  const opened = await open({ ...version1, [FORECAST]: { version: 1, data: { ...data, hours } } });
+  expect(opened[FORECAST].hours.map(({ code }) => code)).toEqual([63, 2, 2]);
 });

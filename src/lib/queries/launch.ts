@@ -1,10 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { correctClock } from '../clock';
 import { activePlaceOf } from '../places/active';
 import { neighboursOf } from '../places/fixes';
 import { rowNames } from '../storage/rows';
 import { loadPlaces, usePlaces } from '../stores/places';
 import { loadSettings, useSettings } from '../stores/settings';
+import type { Forecast } from '../weather/types';
 
 import { createPruner } from './pruning';
 import { keepSaving, queryKeysOf, restoreQueries } from './queryPersister';
@@ -35,6 +37,7 @@ export async function launch(queryClient: QueryClient): Promise<void> {
       SAVED_KINDS.map((kind) => queryKeyOf(kind, shown)),
     );
   }
+  correctClock(queryClient.getQueryData<Forecast>(queryKeyOf('forecast', place)));
 }
 
 async function restoreOtherPlaces(queryClient: QueryClient): Promise<void> {

@@ -6,12 +6,8 @@ import { placeKey } from '../places/coordinates';
 import type { Coordinates } from '../places/types';
 import { mayReplaceRates } from '../rates/succession';
 import type { RateSet } from '../rates/types';
-import {
-  AIR_FORMAT,
-  FORECAST_FORMAT,
-  LAST_YEAR_FORMAT,
-  RATES_FORMAT,
-} from '../storage/cacheFormats';
+import { AIR_FORMAT, LAST_YEAR_FORMAT, RATES_FORMAT } from '../storage/cacheFormats';
+import { FORECAST_FORMAT } from '../storage/forecastFormat';
 import type { Format } from '../storage/rows';
 import type { Forecast, LastYear } from '../weather/types';
 

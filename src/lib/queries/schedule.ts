@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 
 import { DAY, isYoungerThan, MINUTE, SECOND } from '../calendar';
+import { currentTime } from '../clock';
 import { QUICK_RETRY, retryGap, type Failure, type Occasion } from '../freshness';
 import { BusyError } from '../sources/BusyError';
 
@@ -42,7 +43,7 @@ export function isDue(query: AnyQuery, occasion: Occasion): boolean {
   // A minute, because closing a system dialog also looks like opening the app.
   const longestLife = declared.refreshesOnOpen && occasion === 'appOpened' ? MINUTE : DAY;
   const life = Math.min(declared.dueAt(data) - data.fetchedAt, longestLife);
-  return !isYoungerThan(life, data.fetchedAt, Date.now());
+  return !isYoungerThan(life, data.fetchedAt, currentTime());
 }
 
 export function refreshDue(queryClient: QueryClient, occasion: Occasion): void {
@@ -76,9 +77,9 @@ export function keepFresh(queryClient: QueryClient): () => void {
         inARow: (failures.get(query)?.inARow ?? 0) + 1,
         retryAfter: action.error instanceof BusyError ? action.error.retryAfter : undefined,
       });
-      // With a margin, as a timer may fire a moment early.
-      checkIn(1.1 * QUICK_RETRY);
     }
+    // A failure may get a quick retry, and an answer may have corrected the clock.
+    if (action.type === 'error' || action.type === 'success') checkIn(1.1 * QUICK_RETRY);
   }
 
   function onConnection(isOnline: boolean): void {

@@ -1,6 +1,8 @@
+import { outlookAt } from '../../../test/support/forecastRows';
 import { provide } from '../../../test/support/provider';
 import { AFTERNOON, town } from '../../../test/support/storedRows';
-import { daysFrom, hourAt, lastStoredHour } from '../weather/outlook';
+import { HOUR } from '../calendar';
+import { lastStoredHour } from '../weather/moment';
 import { localTime } from '../zone';
 
 import { fetchAir } from './air';
@@ -43,8 +45,8 @@ describe('the forecast', () => {
         block.time = block.time.map((time) => time - 2700 - 86_400);
     });
     const forecast = await fetchForecast(SAMARKAND);
-    expect(localTime(hourAt(forecast, AFTERNOON).time, forecast.zone)).toBe('14:00');
-    expect(daysFrom(forecast, '2026-10-14')[0]).toBe(forecast.days[1]);
+    expect(localTime(outlookAt(forecast).now.time, forecast.zone)).toBe('14:00');
+    expect(outlookAt(forecast).days[0].date).toBe(forecast.days[1].date);
   });
 
   test('leaves a null tail and an absent series missing', async () => {
@@ -59,9 +61,34 @@ describe('the forecast', () => {
     expect(lastStoredHour(forecast)).toBe(forecast.hours.at(-4));
   });
 
-  test('drops a current block that is from another hour', async () => {
-    provideWith(({ current }) => (current.time -= 7200));
-    expect((await fetchForecast(SAMARKAND)).current).toBeNull();
+  test('is stamped with its own time when the phone’s is wrong', async () => {
+    provideWith(({ current }) => (current.time -= 6 * 3600));
+    expect(await fetchForecast(SAMARKAND)).toMatchObject({
+      fetchedAt: AFTERNOON - 6 * HOUR,
+      clockError: 6 * HOUR,
+    });
+  });
+
+  test.each([
+    ['Most temperatures are missing', ({ hourly }) => hourly.temperature_2m.fill(null)],
+    ['Most temperatures are missing', ({ daily }) => daily.temperature_2m_max.fill(null)],
+    ['The hours do not cover the present', ({ current }) => (current.time += 20 * 86_400)],
+  ])('fails when it is useless: %s', async (reason, change) => {
+    provideWith(change);
+    await expect(fetchForecast(SAMARKAND)).rejects.toThrow(reason);
+  });
+
+  test('has no high or low for a day whose high is below its low', async () => {
+    provideWith(({ daily }) => (daily.temperature_2m_min[2] = 60));
+    expect((await fetchForecast(SAMARKAND)).days[2]).toMatchObject({ max: null, min: null });
+  });
+
+  test('is asked for at a pass’s own height, as is its last year', async () => {
+    const asked = provide();
+    await fetchForecast(town('Kamchik Pass'));
+    await fetchLastYear(town('Kamchik Pass'), '2025-10-14');
+    await fetchForecast(town('Charvak'));
+    expect(asked.map((url) => url.searchParams.get('elevation'))).toEqual(['2268', '2268', null]);
   });
 
   test('has no sunrise in a polar day or night', async () => {
@@ -81,11 +108,6 @@ describe('the forecast', () => {
   test('puts a chance of rain on the hour that it covers', async () => {
     provideWith(({ hourly }) => (hourly.precipitation_probability[16] = 80));
     expect((await fetchForecast(SAMARKAND)).hours[15].rainChance).toBe(80);
-  });
-
-  test('does not call a sunny day foggy for one hour of the night', async () => {
-    provideWith(({ hourly, daily }) => (daily.weather_code[0] = hourly.weather_code[4] = 45));
-    expect((await fetchForecast(SAMARKAND)).days[0].code).toBe(0);
   });
 });
 

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { nearestHour } from '../air/moment';
 import type { AirHour, AirSeries } from '../air/types';
 import { HOUR } from '../calendar';
+import { currentTime } from '../clock';
 import { isMostlyPresent, type Measure } from '../numbers';
 import type { Coordinates } from '../places/types';
 import { AirIndex, Concentration, UvIndex } from '../schemas';
@@ -82,7 +83,7 @@ export async function fetchAir(position: Coordinates, signal?: AbortSignal): Pro
     forecast_days: 5,
   };
   const answer = v.parse(Answer, await getJson(URL, params, signal));
-  const fetchedAt = Date.now();
+  const fetchedAt = currentTime();
   const hours = hoursOf(answer.hourly);
   if (
     !isMostlyPresent(

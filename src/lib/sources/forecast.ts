@@ -1,11 +1,13 @@
 import * as v from 'valibot';
 
-import { DAY, HOUR } from '../calendar';
+import { DAY, HOUR, isYoungerThan, SECOND } from '../calendar';
+import { currentTime, trueTime } from '../clock';
+import { isMostlyPresent } from '../numbers';
+import { elevationAt } from '../places/towns';
 import type { Coordinates } from '../places/types';
 import { Celsius, measure } from '../schemas';
-import { typicalCode } from '../weather/conditions';
+import { codeOfHour } from '../weather/conditions';
 import type { Forecast, Weather, WeatherDay, WeatherHour } from '../weather/types';
-import { hoursOn, type Zone } from '../zone';
 
 import { getJson } from './http';
 import {
@@ -21,18 +23,20 @@ import {
 
 const URL = 'https://api.open-meteo.com/v1/forecast';
 
+const CURRENT =
+  'temperature_2m,apparent_temperature,relative_humidity_2m,wind_speed_10m,wind_direction_10m,weather_code,is_day';
+
 const VARIABLES = {
-  current:
-    'temperature_2m,apparent_temperature,relative_humidity_2m,wind_speed_10m,weather_code,is_day',
-  hourly:
-    'temperature_2m,apparent_temperature,relative_humidity_2m,wind_speed_10m,weather_code,is_day,precipitation_probability',
-  daily:
-    'temperature_2m_max,temperature_2m_min,weather_code,precipitation_probability_max,sunrise,sunset',
+  current: CURRENT,
+  hourly: `${CURRENT},wind_gusts_10m,precipitation_probability,precipitation,snowfall`,
+  daily: 'temperature_2m_max,temperature_2m_min,weather_code,sunrise,sunset',
   forecast_days: 14,
 };
 
 const Percent = measure(0, 100);
 const Speed = measure(0, 500);
+const Bearing = measure(0, 360);
+const Amount = measure(0, 400);
 const Code = measure(0, 99);
 const Flag = v.pipe(
   measure(0, 1),
@@ -41,9 +45,12 @@ const Flag = v.pipe(
 
 const Answer = v.object({
   ...ZoneFields.entries,
+  elevation: measure(-500, 9000),
   current: v.nullish(
     v.object({
       time: UnixTime,
+      interval: v.fallback(v.picklist([900, 3600]), 900),
+      wind_direction_10m: Bearing,
       temperature_2m: Celsius,
       apparent_temperature: Celsius,
       relative_humidity_2m: Percent,
@@ -61,7 +68,11 @@ const Answer = v.object({
       wind_speed_10m: series(Speed),
       weather_code: series(Code),
       is_day: series(Flag),
+      wind_direction_10m: series(Bearing),
+      wind_gusts_10m: series(Speed),
       precipitation_probability: series(Percent),
+      precipitation: series(Amount),
+      snowfall: series(Amount),
     }),
   ),
   daily: columns(
@@ -70,7 +81,6 @@ const Answer = v.object({
       temperature_2m_max: v.array(Celsius),
       temperature_2m_min: v.array(Celsius),
       weather_code: series(Code),
-      precipitation_probability_max: series(Percent),
       sunrise: series(v.nullable(UnixTime)),
       sunset: series(v.nullable(UnixTime)),
     }),
@@ -79,13 +89,13 @@ const Answer = v.object({
 
 type Checked = v.InferOutput<typeof Answer>;
 
-function currentOf({ current }: Checked, fetchedAt: number): Weather | null {
-  // A block from another hour, as a stale proxy may send, must not pass for now.
-  if (!current || Math.abs(current.time - fetchedAt) > HOUR) return null;
+function currentOf({ current }: Checked): Weather | null {
+  if (!current) return null;
   return {
     temp: current.temperature_2m,
     feelsLike: current.apparent_temperature,
     windKmh: current.wind_speed_10m,
+    windFrom: current.wind_direction_10m,
     humidity: current.relative_humidity_2m,
     code: current.weather_code,
     isDay: current.is_day,
@@ -93,17 +103,26 @@ function currentOf({ current }: Checked, fetchedAt: number): Weather | null {
 }
 
 function hoursOf({ hourly }: Checked): WeatherHour[] {
-  return hourly.time.map((time, row) => ({
-    time,
-    temp: hourly.temperature_2m[row] ?? null,
-    feelsLike: hourly.apparent_temperature?.[row] ?? null,
-    windKmh: hourly.wind_speed_10m?.[row] ?? null,
-    humidity: hourly.relative_humidity_2m?.[row] ?? null,
-    code: hourly.weather_code?.[row] ?? null,
-    isDay: hourly.is_day?.[row] ?? null,
-    // The provider's chance covers the hour before its stamp.
-    rainChance: hourly.precipitation_probability?.[row + 1] ?? null,
-  }));
+  const { weather_code: codes = [] } = hourly;
+  return hourly.time.map((time, row) => {
+    // The provider's chance, amounts and gusts cover the hour before their stamp.
+    const next = row + 1;
+    const rainChance = hourly.precipitation_probability?.[next] ?? null;
+    return {
+      time,
+      temp: hourly.temperature_2m[row] ?? null,
+      feelsLike: hourly.apparent_temperature?.[row] ?? null,
+      windKmh: hourly.wind_speed_10m?.[row] ?? null,
+      windFrom: hourly.wind_direction_10m?.[row] ?? null,
+      humidity: hourly.relative_humidity_2m?.[row] ?? null,
+      code: codeOfHour(codes[row] ?? null, codes[next], rainChance),
+      isDay: hourly.is_day?.[row] ?? null,
+      rainChance,
+      rainMm: hourly.precipitation?.[next] ?? null,
+      snowCm: hourly.snowfall?.[next] ?? null,
+      gustKmh: hourly.wind_gusts_10m?.[next] ?? null,
+    };
+  });
 }
 
 /** The provider writes a polar night as no time of sun, and a polar day as 24 hours of it. */
@@ -115,16 +134,18 @@ function sunTimes(
   return risesAndSets ? { sunrise, sunset } : { sunrise: null, sunset: null };
 }
 
-function daysOf(answer: Checked, hours: WeatherHour[], zone: Zone): WeatherDay[] {
+function daysOf(answer: Checked): WeatherDay[] {
   const { daily } = answer;
   return daily.time.map((stamp, row) => {
-    const date = dateOf(stamp, answer);
+    const [max, min] = [
+      daily.temperature_2m_max[row] ?? null,
+      daily.temperature_2m_min[row] ?? null,
+    ];
+    const isUpsideDown = max !== null && min !== null && max < min;
     return {
-      date,
-      max: daily.temperature_2m_max[row] ?? null,
-      min: daily.temperature_2m_min[row] ?? null,
-      code: typicalCode(daily.weather_code?.[row] ?? null, hoursOn(date, hours, zone)),
-      rainChance: daily.precipitation_probability_max?.[row] ?? null,
+      date: dateOf(stamp, answer),
+      ...(isUpsideDown ? { max: null, min: null } : { max, min }),
+      code: daily.weather_code?.[row] ?? null,
       ...sunTimes(daily.sunrise?.[row], daily.sunset?.[row]),
     };
   });
@@ -136,16 +157,35 @@ export async function fetchForecast(
 ): Promise<Forecast> {
   const answer = v.parse(
     Answer,
-    await getJson(URL, { ...placeParams(position), ...VARIABLES }, signal),
+    await getJson(
+      URL,
+      { ...placeParams(position), elevation: elevationAt(position), ...VARIABLES },
+      signal,
+    ),
   );
-  const fetchedAt = Date.now();
-  const zone = zoneOf(answer, fetchedAt, answer.hourly.time);
-  const hours = hoursOf(answer);
+  const { current } = answer;
+  const phoneTime = Date.now();
+  const fetchedAt = current
+    ? trueTime(phoneTime, current.time, current.interval * SECOND)
+    : currentTime();
+  const [hours, days] = [hoursOf(answer), daysOf(answer)];
+
+  if (
+    !isMostlyPresent(hours.map(({ temp }) => temp)) ||
+    !isMostlyPresent(days.map(({ max }) => max))
+  ) {
+    throw new Error('Most temperatures are missing');
+  }
+  if (!hours.some(({ time }) => isYoungerThan(HOUR, time, fetchedAt))) {
+    throw new Error('The hours do not cover the present');
+  }
   return {
     fetchedAt,
-    zone,
-    current: currentOf(answer, fetchedAt),
+    clockError: phoneTime - fetchedAt,
+    zone: zoneOf(answer, fetchedAt, answer.hourly.time),
+    elevation: answer.elevation,
+    current: currentOf(answer),
     hours,
-    days: daysOf(answer, hours, zone),
+    days,
   };
 }

@@ -11,7 +11,7 @@ const LONGEST_ANSWER = 500_000;
 
 const BUSY_STATUSES = [429, 503];
 
-export type Params = Record<string, string | number>;
+export type Params = Record<string, string | number | undefined>;
 
 /** `Retry-After` holds either seconds or a date. */
 function waitOf(retryAfter: string = ''): number {

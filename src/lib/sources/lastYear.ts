@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 
 import { DAY, type IsoDate } from '../calendar';
+import { currentTime } from '../clock';
 import { isPresent } from '../numbers';
+import { elevationAt } from '../places/towns';
 import type { Coordinates } from '../places/types';
 import { Celsius } from '../schemas';
 import type { LastYear } from '../weather/types';
@@ -29,6 +31,7 @@ export async function fetchLastYear(
 ): Promise<LastYear> {
   const params = {
     ...placeParams(position),
+    elevation: elevationAt(position),
     start_date: date,
     end_date: date,
     daily: 'temperature_2m_max,temperature_2m_min',
@@ -40,5 +43,5 @@ export async function fetchLastYear(
   if (!isPresent(max) || !isPresent(min) || max < min) {
     throw new Error(`The archive has nothing for ${date}`);
   }
-  return { fetchedAt: Date.now(), date, max, min };
+  return { fetchedAt: currentTime(), date, max, min };
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { currentTime } from '../clock';
 import { isMostlyPresent, isPresent } from '../numbers';
 import type { Rate, RateSet } from '../rates/types';
 import { CalendarDate, CurrencyCode, Nominal, Price, PriceChange } from '../schemas';
@@ -65,5 +66,5 @@ export async function fetchRates(): Promise<RateSet> {
     throw new Error('Most rows are unusable', { cause: checked.find((row) => !row.success) });
   }
   const oncePerCode = new Map(rows.map((row) => [row.Ccy, rateOf(row)]));
-  return { rateDate: rows[0].Date, fetchedAt: Date.now(), rows: [...oncePerCode.values()] };
+  return { rateDate: rows[0].Date, fetchedAt: currentTime(), rows: [...oncePerCode.values()] };
 }

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
 import { INDEXED_POLLUTANTS, POLLUTANTS, type AirSeries } from '../air/types';
-import { DAY } from '../calendar';
 import type { RateSet } from '../rates/types';
 import {
   AirIndex,
@@ -13,41 +12,12 @@ import {
   Nominal,
   Price,
   PriceChange,
+  StoredZone,
   UvIndex,
 } from '../schemas';
-import type { Forecast, LastYear } from '../weather/types';
+import type { LastYear } from '../weather/types';
 
 import type { Format } from './rows';
-
-const Measure = v.nullable(v.number());
-const Offset = v.pipe(v.number(), v.minValue(-DAY), v.maxValue(DAY));
-
-const Zone = v.object({
-  name: v.string(),
-  offset: Offset,
-  change: v.nullable(v.object({ at: Instant, offset: Offset })),
-});
-
-const weather = {
-  ...v.entriesFromList(['temp', 'feelsLike', 'windKmh', 'humidity', 'code'], Measure),
-  isDay: v.nullable(v.boolean()),
-};
-
-export const FORECAST_FORMAT: Format<Forecast> = [
-  v.object({
-    fetchedAt: Instant,
-    zone: Zone,
-    current: v.nullable(v.object(weather)),
-    hours: v.array(v.object({ ...weather, time: Instant, rainChance: Measure })),
-    days: v.array(
-      v.object({
-        date: CalendarDate,
-        ...v.entriesFromList(['max', 'min', 'code', 'rainChance'], Measure),
-        ...v.entriesFromList(['sunrise', 'sunset'], v.nullable(Instant)),
-      }),
-    ),
-  }),
-];
 
 export const LAST_YEAR_FORMAT: Format<LastYear> = [
   v.object({ fetchedAt: Instant, date: CalendarDate, max: v.number(), min: v.number() }),
@@ -56,7 +26,7 @@ export const LAST_YEAR_FORMAT: Format<LastYear> = [
 export const AIR_FORMAT: Format<AirSeries> = [
   v.object({
     fetchedAt: Instant,
-    zone: Zone,
+    zone: StoredZone,
     hours: v.array(
       v.object({
         time: Instant,

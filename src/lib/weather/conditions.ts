@@ -1,6 +1,11 @@
 import { isPresent, type Measure } from '../numbers';
 
-import type { WeatherHour } from './types';
+export const OVERCAST = 3;
+
+/** The WMO's code for dust in the air. The provider never sends it: it comes from the air data. */
+export const DUST = 6;
+
+const LIGHT_DRIZZLE = 51;
 
 /** WMO code → the condition's name in the translations, and the family that it is drawn as. */
 const CONDITIONS = {
@@ -8,27 +13,28 @@ const CONDITIONS = {
   1: ['mostlyClear', 'mostlyClear'],
   2: ['partlyCloudy', 'partlyCloudy'],
   3: ['overcast', 'overcast'],
+  6: ['dust', 'dust'],
   45: ['fog', 'fog'],
   48: ['rimeFog', 'fog'],
   51: ['lightDrizzle', 'drizzle'],
   53: ['drizzle', 'drizzle'],
   55: ['heavyDrizzle', 'drizzle'],
-  56: ['freezingDrizzle', 'drizzle'],
-  57: ['freezingDrizzle', 'drizzle'],
+  56: ['freezingDrizzle', 'ice'],
+  57: ['freezingDrizzle', 'ice'],
   61: ['lightRain', 'rain'],
   63: ['rain', 'rain'],
-  65: ['heavyRain', 'rain'],
-  66: ['freezingRain', 'rain'],
-  67: ['freezingRain', 'rain'],
+  65: ['heavyRain', 'heavyRain'],
+  66: ['freezingRain', 'ice'],
+  67: ['freezingRain', 'ice'],
   71: ['lightSnow', 'snow'],
   73: ['snow', 'snow'],
-  75: ['heavySnow', 'snow'],
+  75: ['heavySnow', 'heavySnow'],
   77: ['snowGrains', 'snow'],
   80: ['lightShowers', 'rain'],
   81: ['showers', 'rain'],
-  82: ['heavyShowers', 'rain'],
+  82: ['heavyShowers', 'heavyRain'],
   85: ['snowShowers', 'snow'],
-  86: ['heavySnowShowers', 'snow'],
+  86: ['heavySnowShowers', 'heavySnow'],
   95: ['thunderstorm', 'thunder'],
   96: ['hailstorm', 'thunder'],
   97: ['thunderstorm', 'thunder'],
@@ -36,7 +42,10 @@ const CONDITIONS = {
 } as const;
 
 const UNKNOWN = ['unknown', 'unknown'] as const;
-const FIRST_WET_CODE = 51;
+/** Gravest first: thunder, ice, snow and rain, each by its strength. */
+const WET_CODES = [
+  99, 96, 97, 95, 67, 66, 57, 56, 75, 86, 73, 85, 71, 77, 82, 65, 81, 63, 80, 61, 55, 53, 51,
+];
 
 type KnownCode = keyof typeof CONDITIONS;
 type Entry = (typeof CONDITIONS)[KnownCode] | typeof UNKNOWN;
@@ -48,7 +57,7 @@ export interface Condition {
   family: ConditionFamily;
 }
 
-function isKnown(code: Measure): code is KnownCode {
+export function isKnown(code: Measure): code is KnownCode {
   return isPresent(code) && code in CONDITIONS;
 }
 
@@ -57,18 +66,31 @@ export function conditionOf(code: Measure): Condition {
   return { name, family };
 }
 
-/**
- * The provider labels a day by its worst hour, so fog at 04:00 would make a sunny day foggy.
- * A dry day takes its commonest daylight code instead, the duller one in a tie.
- */
-export function typicalCode(dailyCode: Measure, hours: WeatherHour[]): Measure {
-  if (!isKnown(dailyCode) || dailyCode >= FIRST_WET_CODE) return dailyCode;
-  const codes = hours.flatMap(({ code, isDay }) => (isDay && isKnown(code) ? [code] : []));
-  const count = (code: number): number => codes.filter((other) => other === code).length;
-  return [...new Set(codes)].sort((a, b) => count(b) - count(a) || b - a)[0] ?? dailyCode;
+/** Null for a missing or unknown code, which is neither wet nor dry. */
+export function isWet(code: Measure): boolean | null {
+  return isKnown(code) ? code >= LIGHT_DRIZZLE : null;
 }
 
-/** A lower chance would put a figure on nearly every dry day. */
-export function isRainWorthShowing(rainChance: Measure): boolean {
-  return isPresent(rainChance) && rainChance >= 20;
+export function isFog(code: Measure): boolean | null {
+  return isKnown(code) ? conditionOf(code).family === 'fog' : null;
+}
+
+export type Fall = 'thunder' | 'ice' | 'snow' | 'rain';
+
+/** What falls under a wet code. */
+export function fallOf(code: Measure): Fall {
+  const { family } = conditionOf(code);
+  if (family === 'thunder' || family === 'ice') return family;
+  return family === 'snow' || family === 'heavySnow' ? 'snow' : 'rain';
+}
+
+export function gravestWetCode(hours: { code: Measure }[]): Measure {
+  const codes = new Set(hours.map(({ code }) => code));
+  return WET_CODES.find((code) => codes.has(code)) ?? null;
+}
+
+/** The code of the hour that starts at a row: the provider's wet codes tell of the hour before. */
+export function codeOfHour(own: Measure, next: Measure | undefined, rainChance: Measure): Measure {
+  const code = next !== undefined && (isWet(own) || isWet(next)) ? next : own;
+  return code === LIGHT_DRIZZLE && rainChance !== null && rainChance < 10 ? OVERCAST : code;
 }

@@ -1,42 +1,73 @@
-import { HOUR, isYoungerThan, MINUTE, type IsoDate } from '../calendar';
-import { hoursOn, localDate, localHour } from '../zone';
+import { isUnhealthy } from '../air/ahead';
+import { indexedHour } from '../air/hourlyIndex';
+import type { AirMoment, Pollutant } from '../air/types';
+import type { IsoDate } from '../calendar';
+import type { Measure } from '../numbers';
+import { hoursOn, localDate, type Zone } from '../zone';
 
-import type { Forecast, Weather, WeatherDay, WeatherHour } from './types';
+import { DUST, isWet } from './conditions';
+import { summariseDay, type DaySummary } from './day';
+import { weatherNow, type WeatherMoment } from './moment';
+import type { Forecast, WeatherDay, WeatherHour } from './types';
 
-const CURRENT_BLOCK_LIFE = 30 * MINUTE;
 const OUTLOOK_DAYS = 14;
-const LATE_EVENING = 21;
 
-/** The stored hour that contains `now`. With none, the forecast is out of date. */
-export function hourAt({ hours }: Forecast, now: number): WeatherHour | undefined {
-  return hours.find(({ time }) => isYoungerThan(HOUR, time, now));
+export interface OutlookHour extends WeatherHour {
+  airIndex: Measure;
+  airCause: Pollutant | null;
+  uv: Measure;
 }
 
-/** The fetched current block while it is fresh, and after that the stored hour. */
-export function weatherAt(forecast: Forecast, now: number): Weather | undefined {
-  const hour = hourAt(forecast, now);
-  const isFresh = isYoungerThan(CURRENT_BLOCK_LIFE, forecast.fetchedAt, now);
-  return hour && isFresh && forecast.current ? forecast.current : hour;
+/** What the Weather tab shows: the weather and the air together, from now on. */
+export interface Outlook {
+  zone: Zone;
+  today: IsoDate;
+  now: OutlookHour;
+  /** From the present hour on. */
+  hours: OutlookHour[];
+  days: DaySummary[];
 }
 
-/** Skips the empty hours with which a series may end. */
-export function lastStoredHour({ hours }: Forecast): WeatherHour | undefined {
-  return hours.filter(({ temp }) => temp !== null).at(-1) ?? hours.at(-1);
+function withAir(hour: WeatherHour, air: AirMoment | undefined): OutlookHour {
+  const { index = null, cause = null } = air ? indexedHour(air) : {};
+  const isDusty = cause === 'dust' && isUnhealthy(index) && isWet(hour.code) === false;
+  return {
+    ...hour,
+    code: isDusty ? DUST : hour.code,
+    airIndex: index,
+    airCause: cause,
+    uv: air?.hour.uv ?? null,
+  };
 }
 
-export function hoursToMidnight({ hours, zone }: Forecast, from: WeatherHour): WeatherHour[] {
-  return hoursOn(localDate(from.time, zone), hours, zone).filter(({ time }) => time >= from.time);
+function stretchedTo(temp: Measure, day: WeatherDay): WeatherDay {
+  if (temp === null || day.max === null || day.min === null) return day;
+  return { ...day, max: Math.max(day.max, temp), min: Math.min(day.min, temp) };
 }
 
-export function isLateEvening({ zone }: Forecast, hour: WeatherHour): boolean {
-  return localHour(hour.time, zone) >= LATE_EVENING;
-}
+export function outlookOf(forecast: Forecast, moment: WeatherMoment, air?: AirMoment): Outlook {
+  const { zone } = forecast;
+  const now = withAir(weatherNow(moment), air);
+  const today = localDate(now.time, zone);
+  const airByTime = new Map(air?.hours.map((hour) => [hour.time, { ...air, hour }]));
 
-export function dayOn({ days }: Forecast, date: IsoDate): WeatherDay | undefined {
-  return days.find((day) => day.date === date);
-}
+  const hours = [
+    // Rain that is due later in this hour counts, though it is dry this minute.
+    isWet(moment.hour.code) && !isWet(now.code) ? { ...now, code: moment.hour.code } : now,
+    ...forecast.hours
+      .filter(({ time }) => time > now.time)
+      .map((hour) => withAir(hour, airByTime.get(hour.time))),
+  ];
+  // By date, not by position: saved days go by, and even a fresh answer can start with yesterday.
+  const days = forecast.days
+    .filter(({ date }) => date >= today)
+    .slice(0, OUTLOOK_DAYS)
+    .map((day) =>
+      summariseDay(
+        day.date === today ? stretchedTo(now.temp, day) : day,
+        hoursOn(day.date, hours, zone),
+      ),
+    );
 
-/** By date, not by position: saved days go by, and even a fresh answer can start with yesterday. */
-export function daysFrom({ days }: Forecast, today: IsoDate): WeatherDay[] {
-  return days.filter(({ date }) => date >= today).slice(0, OUTLOOK_DAYS);
+  return { zone, today, now, hours, days };
 }

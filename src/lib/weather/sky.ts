@@ -1,64 +1,35 @@
-import { MINUTE } from '../calendar';
-import { isPresent } from '../numbers';
-import { localDate } from '../zone';
+import type { skies } from '@/constants/skies';
 
-import { conditionOf, type ConditionFamily } from './conditions';
-import { dayOn, weatherAt } from './outlook';
-import type { Forecast } from './types';
+import { isUnhealthy } from '../air/ahead';
+import { isGas } from '../air/types';
 
-export type Sky =
-  | 'day'
-  | 'dawn'
-  | 'dusk'
-  | 'cloud'
-  | 'rain'
-  | 'snow'
-  | 'fog'
-  | 'night'
-  | 'nightCloud'
-  | 'nightRain'
-  | 'nightSnow';
+import { conditionOf, fallOf, isWet } from './conditions';
+import type { WeatherMoment } from './moment';
+import type { OutlookHour } from './outlook';
 
-interface DullSky {
-  day: Sky;
-  night: Sky;
-  hidesTwilight?: boolean;
-}
-
-const CLOUD: DullSky = { day: 'cloud', night: 'nightCloud' };
-const RAIN: DullSky = { day: 'rain', night: 'nightRain', hidesTwilight: true };
-
-const DULL_SKIES: Partial<Record<ConditionFamily, DullSky>> = {
-  overcast: CLOUD,
-  unknown: CLOUD,
-  fog: { day: 'fog', night: 'nightCloud' },
-  drizzle: RAIN,
-  rain: RAIN,
-  thunder: RAIN,
-  snow: { day: 'snow', night: 'nightSnow', hidesTwilight: true },
-};
+export type Sky = keyof typeof skies;
 
 /** Promises nothing about the weather, for when there is none to show. */
 export const NEUTRAL_SKY: Sky = 'cloud';
 
-const TWILIGHT = 40 * MINUTE;
+function isSunHidden({ code }: OutlookHour): boolean {
+  return isWet(code) !== false || ['overcast', 'fog'].includes(conditionOf(code).family);
+}
 
-export function skyAt(forecast: Forecast, now: number): Sky {
-  const weather = weatherAt(forecast, now);
-  if (!weather) return NEUTRAL_SKY;
+export function isSunVisible(now: OutlookHour): boolean {
+  return now.isDay !== false && !isSunHidden(now);
+}
 
-  const { sunrise, sunset } = dayOn(forecast, localDate(now, forecast.zone)) ?? {};
-  const isNear = (time?: number | null): boolean =>
-    isPresent(time) && Math.abs(now - time) <= TWILIGHT;
-  const isDay =
-    sunrise && sunset && sunrise < sunset
-      ? sunrise <= now && now < sunset
-      : weather.isDay !== false;
-  const dull = DULL_SKIES[conditionOf(weather.code).family];
+export function skyOf(now: OutlookHour, twilight: WeatherMoment['twilight']): Sky {
+  const { code, airIndex, airCause } = now;
+  const isDay = now.isDay !== false;
 
-  if (dull && isDay) return dull.day;
-  if (dull?.hidesTwilight) return dull.night;
-  if (isNear(sunrise)) return 'dawn';
-  if (isNear(sunset)) return 'dusk';
-  return isDay ? 'day' : (dull?.night ?? 'night');
+  if (isWet(code) && fallOf(code) === 'snow') return isDay ? 'snow' : 'nightSnow';
+  if (isWet(code)) return isDay ? 'rain' : 'nightRain';
+  if (isDay && isUnhealthy(airIndex) && airCause && !isGas(airCause)) {
+    return airCause === 'dust' ? 'dust' : 'smog';
+  }
+  if (!isSunHidden(now)) return twilight ?? (isDay ? 'day' : 'night');
+  if (!isDay) return 'nightCloud';
+  return conditionOf(code).family === 'fog' ? 'fog' : 'cloud';
 }

@@ -2,7 +2,7 @@ import { roundWhole } from '../numbers';
 
 export const UNITS = ['C', 'F'] as const;
 
-/** The temperature unit, which also chooses between km/h and mph. */
+/** The temperature unit, which also chooses between km/h and mph, and between mm and inches. */
 export type Unit = (typeof UNITS)[number];
 
 export function wholeDegrees(celsius: number, unit: Unit): number {
