@@ -7,8 +7,9 @@
  *   npx tsx scripts/build-towns.mts
  *
  * The packages' own names have typos and mix languages. The table's Uzbek and Russian names
- * follow the state SOATO register; its English names and aliases are model-written. A former name
- * that another town still bears has its district added, so that search ranks that town first.
+ * follow the state SOATO register, except where the usual spelling differs: there the register's
+ * is an alias. Its English names and other aliases are model-written. A former name that another
+ * town still bears has its district added, so that search ranks that town first.
  */
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';

@@ -2,7 +2,7 @@ import type { RateSet } from '@/lib/rates/types';
 import { localDate, TASHKENT } from '@/lib/zone';
 
 import { chance } from './climate';
-// The currencies that the bank lists, with rough rates. The names are from the Unicode CLDR.
+// The currencies that the bank lists, under its own names for them, with rough rates.
 import currencies from './currencies.json';
 
 function inTiyin(amount: number): number {

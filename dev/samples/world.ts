@@ -29,11 +29,11 @@ const CITIES: City[] = [
   { name: "Sian|Сиань|Xi'an", region: 'Shensi|Шэньси|Shaanxi', country: 'Xitoy|Китай|China', countryCode: 'CN', lat: 34.26, lon: 108.93, timezone: 'Asia/Shanghai' },
 ];
 
-const cityFilter = createFilter<City>(({ name }) => name.split('|'));
+const cityFilter = createFilter<City>(({ name }) => ({ names: name.split('|'), hints: [] }));
 
 export function sampleSearch(query: string, language: Language): Place[] {
   const pick = (words: Trilingual): string => words.split('|')[LANGUAGES.indexOf(language)] ?? '';
-  return (cityFilter.matches(CITIES, query) ?? []).map(({ name, region, country, ...city }) => ({
+  return (cityFilter(CITIES, query) ?? []).map(({ name, region, country, ...city }) => ({
     ...city,
     name: pick(name),
     region: region && pick(region),

@@ -27,6 +27,7 @@ export default function RootStack(): ReactElement {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="locations" options={SHEET} />
         <Stack.Screen name="pollutant/[id]" options={SHEET} />
+        <Stack.Screen name="currency/[code]" options={SHEET} />
         <Stack.Screen name="add-place" options={{ presentation: 'fullScreenModal' }} />
       </Stack>
     </ThemeProvider>

@@ -24,7 +24,6 @@ export default function AddPlace(): ReactElement {
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('uzbekistan');
   const [query, setQuery] = useState('');
   const [wasRefused, setRefused] = useState(false);
-  const Results = scope === 'world' ? WorldResults : TownList;
 
   function pick(place: Place): void {
     const favourite = saveFavourite(place);
@@ -54,7 +53,11 @@ export default function AddPlace(): ReactElement {
         {wasRefused && <LimitNotice />}
       </View>
       <View style={[commonStyles.fill, { paddingBottom: bottom }]}>
-        <Results query={query} onPick={pick} />
+        {scope === 'world' ? (
+          <WorldResults query={query} onPick={pick} />
+        ) : (
+          <TownList query={query} onPick={pick} onSearchWorld={() => setScope('world')} />
+        )}
       </View>
     </Page>
   );

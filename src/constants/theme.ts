@@ -12,6 +12,7 @@ export const colors = {
 
   text: '#f4ece0',
   muted: '#b3a48f',
+  faint: '#8f816e',
   white: '#ffffff',
   accent: '#4fd1c5',
   up: '#5fd68a',

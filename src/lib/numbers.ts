@@ -39,6 +39,10 @@ export function shareOf(value: number, { min, max }: Range): number {
   return max === min ? 0.5 : Math.min(1, Math.max(0, (value - min) / (max - min)));
 }
 
+export function groupDigits(digits: string, thousandsMark: string): string {
+  return digits.replace(/\B(?=(\d{3})+$)/g, thousandsMark);
+}
+
 /** Rounds halves away from zero, and never gives −0. */
 export function roundWhole(value: number): number {
   return Math.sign(value) * Math.round(Math.abs(value)) || 0;

@@ -4,7 +4,7 @@ import * as uv from '@/lib/air/uv';
 
 import { town, userRows } from '../support/storedRows';
 
-import { launch, sources, tap, temperature } from './phone';
+import { launch, tap, temperature } from './phone';
 
 test('a screen that fails to render says so in the chosen language, and leads on', async () => {
   jest.spyOn(uv, 'uvOutlook').mockImplementation(() => {
@@ -28,12 +28,15 @@ test('a screen that fails to render says so in the chosen language, and leads on
   expect(temperature()).toBe('20°');
 });
 
-test.each(['/no/such/page', '/pollutant/radon'])('the unknown link %s leads home', async (path) => {
-  await launch({ rows: userRows([town('Samarkand')]), path });
-  expect(temperature()).toBe('20°');
-});
+test.each(['/no/such/page', '/pollutant/radon', '/currency/XXX'])(
+  'the unknown link %s leads home',
+  async (path) => {
+    await launch({ rows: userRows([town('Samarkand')]), path });
+    expect(temperature()).toBe('20°');
+  },
+);
 
-test.each(['/locations', '/add-place', '/pollutant/pm25'])(
+test.each(['/locations', '/add-place', '/pollutant/pm25', '/currency/USD'])(
   '%s opens on a fresh install, and closes to the first launch',
   async (path) => {
     await launch({ path });

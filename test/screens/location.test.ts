@@ -31,6 +31,7 @@ test.each([
   ['blocked', /is blocked/],
   ['off', /switched off/],
   ['timeout', /could not be found/],
+  ['unavailable', /cannot tell Sabo/],
 ])('a location that is %s is explained, beside Pick a place', async (problem, explanation) => {
   sources.locate.mockResolvedValue({ problem });
   await launch();
@@ -133,10 +134,54 @@ test('the star saves where the phone is now, not an old fix', async () => {
   expect(storage.dataOf('sabo/places').favourites[1].name).toBe('Bukhara');
 });
 
-test('a position that arrives after the user has gone on changes nothing', async () => {
+function findSlowly(position) {
   sources.locate.mockImplementation(
-    () => new Promise((answer) => setTimeout(answer, 3000, { position: IN_TASHKENT })),
+    () => new Promise((answer) => setTimeout(answer, 3000, { position })),
   );
+}
+
+test('a filled star adds nothing, wherever the phone is by then', async () => {
+  await launch({
+    rows: userRows([town('Tashkent')], { fixes: [IN_TASHKENT] }),
+    path: '/locations',
+  });
+  moveTo(39.65, 66.96);
+  await tap('In favourites');
+  expect(storage.dataOf('sabo/places').favourites).toHaveLength(1);
+});
+
+test('after a trip, Current location says that it is looking until the fix comes', async () => {
+  findSlowly({ lat: 39.65, lon: 66.96 });
+  await launch({ rows: userRows([town('Nukus')], { fixes: [IN_TASHKENT] }), path: '/locations' });
+  await tap(/^Current location/);
+  await wait(1000);
+  expect(screen).toShow('Finding your location…');
+  await wait(3000);
+  expect(screen).not.toShow('Finding your location…');
+  expect(screen).toSay('Samarkand, change place');
+});
+
+test('a starred location is saved though the sheet closes before the fix comes', async () => {
+  findSlowly(IN_TASHKENT);
+  await launch({ rows: userRows([town('Nukus')]), path: '/locations' });
+  await tap('Add the current location to favourites');
+  await tap('Close');
+  await wait(4000);
+  expect(storage.dataOf('sabo/places').favourites[1].name).toBe('Tashkent');
+});
+
+test('a place picked at first launch stays when a slow position comes after it', async () => {
+  findSlowly(IN_TASHKENT);
+  await launch();
+  await tap('Use my location');
+  await tap('Pick a place');
+  await tap('Bukhara');
+  await wait(4000);
+  expect(screen).toSay('Bukhara, change place');
+});
+
+test('a position that arrives after the user has gone on changes nothing', async () => {
+  findSlowly(IN_TASHKENT);
   await launch({ rows: userRows([town('Nukus')]), path: '/locations' });
   await tap(/^Current location/);
   await tap('Add place');

@@ -54,7 +54,7 @@ test('a double tap on a bin does not delete the row that moves under it', async 
 
 test('a 21st place is refused with a message, but one of the 20 becomes active', async () => {
   await launch({ rows: userRows(someTowns(20), { activePlaceId: 'id-5' }), path: '/add-place' });
-  await tap('Andijan');
+  await tap('Bukhara');
   expect(screen).toShow('You can keep 20 places. Delete one to add another.');
   await tap('Tashkent, In favourites');
   expect(screen).toSay('Tashkent, change place');
@@ -64,11 +64,28 @@ test('a 21st place is refused with a message, but one of the 20 becomes active',
 
 test('a double tap adds the 20th place once', async () => {
   await launch({ rows: userRows(someTowns(19)), path: '/add-place' });
-  const andijan = screen.getByRole('button', { name: 'Andijan' });
+  const andijan = screen.getAllByRole('button', { name: 'Andijan' })[0];
   act(() => [1, 2].forEach(() => fireEvent.press(andijan, { nativeEvent: {} })));
   await wait();
   expect(savedNames().slice(19)).toEqual(['Andijan']);
   expect(screen).toSay('Andijan, change place');
+});
+
+test('a town that is not listed is one tap from the world search, and shows its own time', async () => {
+  await launch({ rows: userRows(PLACES), path: '/add-place' });
+  await type('Москва');
+  await tap('Search the world');
+  await tap('Moscow, Russia');
+  await tap(/change place/);
+  expect(spokenBy('favourite')[3]).toMatch(/^Moscow, 12:12, Russia/);
+});
+
+test.each([
+  [3, 'Favourites'],
+  [18, 'Favourites · 18 of 20'],
+])('%d favourites are captioned “%s”', async (count, caption) => {
+  await launch({ rows: userRows(someTowns(count)), path: '/locations', online: false });
+  expect(screen).toShow(caption);
 });
 
 test('world search waits for two letters and a pause, and trims and caps the query', async () => {

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { colors } from '@/constants/theme';
 import { DAY, MINUTE } from '@/lib/calendar';
@@ -41,6 +41,32 @@ test('with no place chosen, rows show the nominal, the undivided rate and a sign
   expect(screen.getByText('+0.60')).toHaveStyle({ color: colors.up });
   expect(screen.getByText('−0.03')).toHaveStyle({ color: colors.down });
   expect(screen.getByText('0.00')).toHaveStyle({ color: colors.muted });
+});
+
+test('a row opens two linked fields that work offline, and a bad key loses nothing', async () => {
+  const saved = sampleRates(AFTERNOON);
+  saved.rows.find(({ code }) => code === 'RUB').rate = 144.16;
+  await launch({
+    rows: { ...userRows([]), 'sabo/cache/rates': row(saved) },
+    path: '/rates',
+    online: false,
+  });
+  await tap(/^1 RUB/);
+  expect(screen).toShow(/^1 RUB = 144.16 UZS on 14 Oct 2026. This is the Central Bank’s official/);
+  const [roubles, som] = screen.getAllByLabelText(/^Amount in/);
+
+  fireEvent.changeText(roubles, '30000');
+  expect(roubles).toHaveDisplayValue('30,000');
+  expect(som).toHaveDisplayValue('4,324,800');
+
+  fireEvent.changeText(som, '1 000 000');
+  fireEvent.changeText(som, '1e9');
+  expect(screen).toShow(/^Use digits/);
+  expect(roubles).toHaveDisplayValue('6,936.74');
+
+  fireEvent.changeText(som, '.');
+  expect(roubles).toHaveDisplayValue('');
+  expect(sources.rates).not.toHaveBeenCalled();
 });
 
 test('Friday’s rates on a Sunday are not offline, and only a refresh asks twice', async () => {

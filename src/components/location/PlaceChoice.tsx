@@ -5,8 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/lib/hooks/useLocale';
 import { useLocationRequest, useSilentFix } from '@/lib/hooks/useLocation';
-import { CURRENT } from '@/lib/places/favourites';
-import { activatePlace } from '@/lib/stores/settings';
+import { changeSettings } from '@/lib/stores/settings';
 
 import { LocationProblemNotice } from './locationNotices';
 import { LocateButton, PickPlaceButton } from './placeButtons';
@@ -21,10 +20,13 @@ export function PlaceChoice(): ReactElement {
   // A permission that nobody asked for needs no excuse.
   const hasFailed = problem !== undefined && problem !== 'lapsed';
 
+  // The current location is active already, unless the user picks a place while this is on its way.
+  const locate = (): void => request(() => changeSettings({ onboarded: true }));
+
   return (
     <ScrollIntoView isEnabled={hasFailed} style={{ gap: space.gap }}>
       {hasFailed && <LocationProblemNotice problem={problem} />}
-      <LocateButton isLocating={isLocating} onPress={() => request(() => activatePlace(CURRENT))} />
+      <LocateButton isLocating={isLocating} onPress={locate} />
       <PickPlaceButton />
       <Text size="small" color="muted" centered>
         {t('location.purpose')}

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useLayout } from '@/components/ui/useLayout';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/lib/hooks/useLocale';
-import type { LocationRequest } from '@/lib/hooks/useLocation';
+import { useIsFinding, type LocationRequest } from '@/lib/hooks/useLocation';
 import { CURRENT, favouriteAt } from '@/lib/places/favourites';
 import { namedForSaving, placeOfFix } from '@/lib/places/fixes';
 import type { Coordinates, Place } from '@/lib/places/types';
@@ -37,6 +37,7 @@ export function CurrentLocationRow({
     fixes: [fix],
   } = usePlaces();
   const { request, isLocating } = location;
+  const isFinding = useIsFinding() || isLocating;
   const isActive = isFollowed && fix !== undefined;
 
   const follow = (): void => onSwitch(CURRENT);
@@ -44,7 +45,14 @@ export function CurrentLocationRow({
   const isSaved = fix !== undefined && favouriteAt(favourites, fix) !== undefined;
   const name = fix && format.placeName(namedForSaving(placeOfFix(fix)));
   const whereabouts = name && !isActive ? t('location.lastKnown', { name }) : name;
-  const detail = isLocating ? t('location.locating') : (whereabouts ?? t('location.use'));
+  const detail = isFinding ? t('location.locating') : (whereabouts ?? t('location.use'));
+
+  function star(): void {
+    if (isSaved) return;
+    // No fix is taken while a favourite is active, so the last one may be weeks old.
+    if (isActive && !isFinding) save(fix);
+    else request(save);
+  }
 
   return (
     <View style={[commonStyles.card, !isCramped && styles.row]}>
@@ -61,8 +69,7 @@ export function CurrentLocationRow({
         icon={isSaved ? 'star' : 'star-outline'}
         color={isSaved ? 'accent' : 'muted'}
         label={t(isSaved ? 'places.saved' : 'places.saveCurrent')}
-        // No fix is taken while a favourite is active, so the last one may be weeks old.
-        onPress={() => (isActive ? save(fix) : request(save))}
+        onPress={star}
       />
     </View>
   );

@@ -46,7 +46,8 @@ export function FavouriteRow({ favourite, isActive, onPress }: Props): ReactElem
       isOld(forecast, now) &&
       t('status.asOf', { time: format.age(forecast.fetchedAt, zone, localDate(now, zone)) }),
   );
-  const [name, area] = [format.placeName(favourite), format.placeArea(favourite)];
+  const name = format.placeName(favourite);
+  const area = usePlaces(({ favourites }) => format.placeArea(favourite, favourites));
   const outside = weather
     ? [format.temperature(weather.temp), conditionName(locale, weather.code)]
     : [];
@@ -102,7 +103,7 @@ export function EditableFavouriteRow({
 
   return (
     <View style={[commonStyles.spread, styles.row]}>
-      <PlaceName name={name} detail={format.placeArea(favourite)} isActive={isActive} />
+      <PlaceName name={name} detail={format.placeArea(favourite, favourites)} isActive={isActive} />
       <View style={styles.buttons}>
         <IconButton
           icon="arrow-up"

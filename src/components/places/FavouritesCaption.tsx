@@ -10,6 +10,8 @@ import { size, space } from '@/constants/theme';
 import { useLocale } from '@/lib/hooks/useLocale';
 import { MAX_FAVOURITES } from '@/lib/places/favourites';
 
+const NEAR_THE_LIMIT = MAX_FAVOURITES - 3;
+
 interface Props {
   count: number;
   isEditing: boolean;
@@ -22,7 +24,12 @@ export function FavouritesCaption({ count, isEditing, onToggleEditing }: Props):
   return (
     <>
       <View style={[commonStyles.spread, styles.line]}>
-        <Caption>{t('places.favourites', { saved: count, most: MAX_FAVOURITES })}</Caption>
+        <Caption>
+          {t(count < NEAR_THE_LIMIT ? 'places.favourites' : 'places.favouritesNearLimit', {
+            saved: count,
+            most: MAX_FAVOURITES,
+          })}
+        </Caption>
         {count > 0 && (
           <Touchable label={action} onPress={onToggleEditing} style={styles.action}>
             <Text size="small" color="accent" bold>

@@ -13,16 +13,16 @@ import { usePlaces } from '@/lib/stores/places';
 
 interface Props {
   place: Place;
-  withArea: boolean;
+  /** Empty where the list's caption tells it. */
+  area: string;
   onPick: (place: Place) => void;
 }
 
 /** A town or a search result, starred when it is a favourite already. */
-export function PlaceOption({ place, withArea, onPick }: Props): ReactElement {
+export function PlaceOption({ place, area, onPick }: Props): ReactElement {
   const { t, format } = useLocale();
   const isSaved = usePlaces(({ favourites }) => favouriteAt(favourites, place) !== undefined);
   const name = format.placeName(place);
-  const area = withArea && format.placeArea(place);
 
   return (
     <Touchable

@@ -8,6 +8,7 @@ import { Pill } from '@/components/layout/Pill';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { StatusPill } from '@/components/layout/StatusPill';
 import { usePullToRefresh } from '@/components/layout/usePullToRefresh';
+import { FindingBadge } from '@/components/location/FindingBadge';
 import { LastLocationNotice } from '@/components/location/locationNotices';
 import { Scene } from '@/components/scene/Scene';
 import { commonStyles } from '@/components/ui/commonStyles';
@@ -74,6 +75,7 @@ export function PlaceScreen({ query, skeleton, children }: Props): ReactElement 
       >
         {query.data ? children : withoutData}
       </ScrollScreen>
+      <FindingBadge />
     </View>
   );
 }

@@ -18,7 +18,7 @@ export function WorldResults({
   query: string;
   onPick: (place: Place) => void;
 }): ReactElement {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const search = useWorldSearch(query);
   const { places } = search;
 
@@ -27,7 +27,9 @@ export function WorldResults({
       groups={[{ items: places }]}
       query={query}
       keyOf={(place) => String(places.indexOf(place))}
-      renderRow={(place) => <PlaceOption place={place} withArea onPick={onPick} />}
+      renderRow={(place) => (
+        <PlaceOption place={place} area={format.placeArea(place, places)} onPick={onPick} />
+      )}
       ListEmptyComponent={<NoResults search={search} />}
       ListFooterComponent={
         places.length > 0 ? <CreditLink source="openMeteo" label={t('search.credit')} /> : null

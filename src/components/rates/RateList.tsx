@@ -5,7 +5,7 @@ import { CreditLink } from '@/components/ui/CreditLink';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { useLocale } from '@/lib/hooks/useLocale';
-import { inListOrder, isPinned, rateFilter } from '@/lib/rates/list';
+import { inListOrder, isPinned, findRates } from '@/lib/rates/list';
 import type { Rate } from '@/lib/rates/types';
 
 import { RateRow } from './RateRow';
@@ -20,7 +20,7 @@ export function RateList({ rows, query, onRefresh }: Props): ReactElement {
   const { t } = useLocale();
   const refreshControl = usePullToRefresh(onRefresh);
   const rates = inListOrder(rows);
-  const matches = rateFilter.matches(rates, query);
+  const matches = findRates(rates, query);
   const groups = matches
     ? [{ items: matches }]
     : [

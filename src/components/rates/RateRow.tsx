@@ -1,52 +1,42 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AccessibleGroup } from '@/components/ui/AccessibleGroup';
+import { spoken } from '@/components/ui/AccessibleGroup';
 import { commonStyles } from '@/components/ui/commonStyles';
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { TouchableGroup } from '@/components/ui/Touchable';
 import { useLayout } from '@/components/ui/useLayout';
-import { colors, radius, space, type ColorName } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useLocale } from '@/lib/hooks/useLocale';
 import { NAME_FIELD } from '@/lib/language';
-import { directionOf, flagOf, type Direction } from '@/lib/rates/list';
+import { directionOf } from '@/lib/rates/list';
 import type { Rate } from '@/lib/rates/types';
 
-const CHANGE_COLORS: Record<Direction, ColorName> = {
-  rose: 'up',
-  fell: 'down',
-  unchanged: 'muted',
-  unknown: 'muted',
-};
+import { CHANGE_COLORS, spokenChange } from './change';
+import { Flag } from './Flag';
 
 export function RateRow({ rate }: { rate: Rate }): ReactElement {
-  const { t, format, language } = useLocale();
+  const locale = useLocale();
+  const { t, format, language } = locale;
   const { isCramped } = useLayout();
   const units = `${rate.nominal} ${rate.code}`;
   const name = rate[NAME_FIELD[language]];
   const direction = directionOf(rate);
-  const flag = flagOf(rate.code);
-  const change = t(`rates.${direction}`, {
-    amount: format.money(rate.diff && Math.abs(rate.diff)),
-  });
 
   return (
-    <AccessibleGroup
-      label={[units, name, `${format.money(rate.rate)} ${t('units.money')}`, change]}
+    <TouchableGroup
+      label={spoken(
+        units,
+        name,
+        `${format.money(rate.rate)} ${t('units.money')}`,
+        spokenChange(locale, rate),
+      )}
       testID="rate"
+      onPress={() => router.navigate(`/currency/${rate.code}`)}
       style={[commonStyles.listRow, styles.row]}
     >
-      {!isCramped && (
-        <View aria-hidden style={styles.flag}>
-          {flag ? (
-            <Text size="heading" maxScale={1}>
-              {flag}
-            </Text>
-          ) : (
-            <Icon name="earth-outline" size={22} color="muted" />
-          )}
-        </View>
-      )}
+      {!isCramped && <Flag code={rate.code} />}
       <View style={commonStyles.fill}>
         <View style={commonStyles.spread}>
           <Text bold>{units}</Text>
@@ -66,20 +56,12 @@ export function RateRow({ rate }: { rate: Rate }): ReactElement {
           </Text>
         </View>
       </View>
-    </AccessibleGroup>
+    </TouchableGroup>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.edge },
-  flag: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.raised,
-  },
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
   change: { flexShrink: 0 },
 });

@@ -8,7 +8,8 @@ import { Text } from './Text';
 import { useLayout } from './useLayout';
 
 interface Props {
-  icon: IconName;
+  /** Left out where a button must fit above the keyboard. */
+  icon?: IconName;
   title: string;
   text: string;
   /** Buttons, shown under the text. */
@@ -26,7 +27,7 @@ export function EmptyState({ icon, title, text, children }: Props): ReactElement
   return (
     <View style={styles.message}>
       <View role="status" style={styles.words}>
-        <Icon name={icon} size={44} color="accent" />
+        {icon && <Icon name={icon} size={44} color="accent" />}
         <Text size="heading" bold centered style={!isCramped && styles.title}>
           {title}
         </Text>

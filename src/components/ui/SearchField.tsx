@@ -1,7 +1,7 @@
 import { startTransition, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { colors, radius, size, space } from '@/constants/theme';
+import { colors, radius, space } from '@/constants/theme';
 import { fonts, typeScale } from '@/constants/typography';
 import { useLocale } from '@/lib/hooks/useLocale';
 
@@ -17,7 +17,7 @@ interface Props {
 }
 
 // The placeholder cannot wrap, so it must fit a small phone's line.
-const MAX_SCALE = 1.7;
+const MAX_SCALE = 1.5;
 
 export function SearchField({ label, onChange }: Props): ReactElement {
   const { t } = useLocale();
@@ -49,7 +49,11 @@ export function SearchField({ label, onChange }: Props): ReactElement {
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}
         allowFontScaling={false}
-        style={[styles.input, { fontSize: typeScale.body.size * Math.min(textScale, MAX_SCALE) }]}
+        style={[
+          commonStyles.input,
+          styles.input,
+          { fontSize: typeScale.body.size * Math.min(textScale, MAX_SCALE) },
+        ]}
       />
       {value !== '' && (
         <IconButton
@@ -72,14 +76,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   focused: { borderColor: colors.accent },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: size.touch,
-    fontFamily: fonts.regular,
-    color: colors.text,
-    // The field's own border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { fontFamily: fonts.regular },
 });

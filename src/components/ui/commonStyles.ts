@@ -27,6 +27,15 @@ export const commonStyles = StyleSheet.create({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    color: colors.text,
+    // The border of the field around it shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   listRow: {
     flexDirection: 'row',
     alignItems: 'center',

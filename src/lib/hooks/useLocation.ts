@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsFetching, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { MINUTE } from '../calendar';
 import { CURRENT } from '../places/favourites';
@@ -33,8 +33,14 @@ export function useSilentFix(): LocationProblem | undefined {
   return isFollowing ? data?.problem : undefined;
 }
 
+/** Whether a silent fix is on its way, so that the place on screen may not be where the user is. */
+export function useIsFinding(): boolean {
+  const isFollowing = useActiveId() === CURRENT;
+  return useIsFetching({ queryKey: FIX_KEY }) > 0 && isFollowing;
+}
+
 export interface LocationRequest {
-  /** `onFound` is skipped when the component is gone by then. */
+  /** `onFound` is called even when the component is gone by then. */
   request(onFound?: (position: Coordinates) => void): void;
   isLocating: boolean;
   problem: LocationProblem | undefined;
@@ -44,13 +50,13 @@ export interface LocationRequest {
 export function useLocationRequest(): LocationRequest {
   const sources = useSources();
   const queryClient = useQueryClient();
-  const { mutate, isPending, data } = useMutation({
+  const { mutateAsync, isPending, data } = useMutation({
     mutationFn: () => takeFix(sources, true),
     onSuccess: (fix) => queryClient.setQueryData(FIX_KEY, fix),
   });
   return {
     request: (onFound) =>
-      mutate(undefined, { onSuccess: ({ position }) => position && onFound?.(position) }),
+      void mutateAsync().then(({ position }) => position && onFound?.(position)),
     isLocating: isPending,
     problem: data?.problem,
   };

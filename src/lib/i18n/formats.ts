@@ -1,11 +1,12 @@
 import { DAY, monthOf, weekdayOf, type IsoDate } from '../calendar';
-import { NAME_FIELD, type Language } from '../language';
-import { isPresent, type Measure } from '../numbers';
+import type { Language } from '../language';
+import { groupDigits, isPresent, type Measure } from '../numbers';
 import type { Place } from '../places/types';
 import type { Amount } from '../weather/day';
 import { wholeDegrees, wholeSpeed, type Unit } from '../weather/units';
 import { localDate, localTime, type Zone } from '../zone';
 
+import { placeArea, placeName } from './placeNames';
 import { TRANSLATIONS } from './translations';
 
 export const MISSING = '—';
@@ -48,8 +49,8 @@ export interface Formats {
   /** `Today`, `Tomorrow` or the weekday. */
   dayName(date: IsoDate, today: IsoDate, length: 'short' | 'long'): string;
   placeName(place: Place): string;
-  /** The region and country, as far as they add to the name. */
-  placeArea(place: Place): string;
+  /** Where it is, as exactly as it takes to tell it from its namesakes in the list. */
+  placeArea(place: Place, among?: readonly Place[]): string;
 }
 
 function orMissing(format: (value: number) => string): MeasureFormat {
@@ -62,7 +63,7 @@ function unbreakable(text: string): string {
 
 /** Not `Intl`: what it prints for Uzbek differs from phone to phone, and it is slow to start. */
 export function createFormats(language: Language, unit: Unit): Formats {
-  const { common, notation, units, regions, places } = TRANSLATIONS[language];
+  const { common, notation, units } = TRANSLATIONS[language];
 
   function number(value: number, decimals: number = 0): string {
     const digits = Math.abs(value).toFixed(decimals);
@@ -94,12 +95,6 @@ export function createFormats(language: Language, unit: Unit): Formats {
     return notation.weekdays[form][weekdayOf(date)] ?? MISSING;
   }
 
-  function placeArea({ name, region = '', country, source }: Place): string {
-    const regionNames: Record<string, string> = regions;
-    if (source !== 'search') return regionNames[region] ?? '';
-    return [region, country].filter((part) => part && part !== name).join(', ');
-  }
-
   return {
     temperature: orMissing((celsius) => `${number(wholeDegrees(celsius, unit))}°`),
     speed: orMissing((kmh) => number(wholeSpeed(kmh, unit))),
@@ -109,7 +104,7 @@ export function createFormats(language: Language, unit: Unit): Formats {
     whole: orMissing((value) => number(value)),
     concentration: orMissing(brief),
     money: orMissing((value) =>
-      number(value, 2).replace(/\B(?=(\d{3})+\D)/g, notation.thousandsMark),
+      number(value, 2).replace(/\d+/, (whole) => groupDigits(whole, notation.thousandsMark)),
     ),
     change: (value, decimals) =>
       value === null ? MISSING : (value > 0 ? '+' : '') + number(value, decimals),
@@ -126,7 +121,7 @@ export function createFormats(language: Language, unit: Unit): Formats {
     dayName: (date, today, length) =>
       [common.today, common.tomorrow][(Date.parse(date) - Date.parse(today)) / DAY] ??
       weekday(date, length),
-    placeName: (place) => place[NAME_FIELD[language]] || place.name || places.current,
-    placeArea,
+    placeName: (place) => placeName(language, place),
+    placeArea: (place, among) => placeArea(language, place, among),
   };
 }

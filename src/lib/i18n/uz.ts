@@ -86,7 +86,7 @@ export const uz: Translation = {
     continue: 'Davom etish',
   },
   location: {
-    use: 'Joylashuvimdan foydalanish',
+    use: 'Joylashuvni aniqlash',
     locating: 'Joylashuv aniqlanmoqda…',
     purpose: 'Joylashuv faqat ob-havo maʼlumotini olish uchun ishlatiladi.',
     openSettings: 'Qurilma sozlamalarini ochish',
@@ -95,10 +95,11 @@ export const uz: Translation = {
     problem: {
       denied: 'Joylashuvdan foydalanishga ruxsat berilmadi. Joyni oʻzingiz tanlashingiz mumkin.',
       blocked:
-        'Sabo uchun joylashuv taqiqlangan. Qurilma sozlamalarida ruxsat bering yoki joy tanlang.',
+        'Joylashuvga ruxsat berilmagan. Qurilma sozlamalarida ruxsat bering yoki joy tanlang.',
       off: 'Qurilmada joylashuv xizmati yoqilmagan. Uni yoqing yoki joy tanlang.',
       timeout: 'Joylashuvni aniqlab boʻlmadi. Qayta urinib koʻring yoki joy tanlang.',
       lapsed: 'Uni yangilash uchun yana ruxsatingiz kerak.',
+      unavailable: 'Bu qurilma joylashuvni aniqlay olmayapti. Joyni oʻzingiz tanlashingiz mumkin.',
     },
   },
   places: {
@@ -107,10 +108,10 @@ export const uz: Translation = {
     pick: 'Joy tanlash',
     add: 'Joy qoʻshish',
     current: 'Joriy joylashuv',
-    saveCurrent: 'Joriy joylashuvni tanlanganlarga qoʻshish',
-    saved: 'Tanlanganlarda bor',
-    active: 'Hozir koʻrsatilmoqda',
-    favourites: 'Tanlanganlar · {{saved}} / {{most}}',
+    saveCurrent: 'Joriy joylashuvni saqlash',
+    saved: 'Saqlangan',
+    active: 'Tanlangan',
+    favourites: 'Saqlangan joylar',
     noFavourites: 'Qoʻshgan joylaringiz shu yerda turadi.',
     limit_one: 'Koʻpi bilan {{count}} ta joy saqlanadi. Yangisini qoʻshish uchun birini oʻchiring.',
     limit_other:
@@ -120,6 +121,17 @@ export const uz: Translation = {
     delete: 'Oʻchirish: {{name}}',
     moveUp: 'Yuqoriga koʻchirish: {{name}}',
     moveDown: 'Pastga koʻchirish: {{name}}',
+    favouritesNearLimit: 'Saqlangan joylar · {{saved}} / {{most}}',
+    offCentre: {
+      n: 'Markazdan {{km}} km shimolda',
+      ne: 'Markazdan {{km}} km shimoli-sharqda',
+      e: 'Markazdan {{km}} km sharqda',
+      se: 'Markazdan {{km}} km janubi-sharqda',
+      s: 'Markazdan {{km}} km janubda',
+      sw: 'Markazdan {{km}} km janubi-gʻarbda',
+      w: 'Markazdan {{km}} km gʻarbda',
+      nw: 'Markazdan {{km}} km shimoli-gʻarbda',
+    },
   },
   search: {
     uzbekistan: 'Oʻzbekiston',
@@ -127,7 +139,8 @@ export const uz: Translation = {
     scope: 'Qayerdan qidirish',
     townName: 'Shahar nomi',
     placeName: 'Joy nomi',
-    noTown: 'Kichikroq joylarni «Dunyo» boʻlimidan qidiring.',
+    noTown:
+      'Bu roʻyxatda Oʻzbekiston shaharlari bor. Qishloq va xorijdagi joylarni dunyo boʻylab qidiring.',
     worldTitle: 'Butun dunyo boʻylab qidiring',
     worldHint: 'Nomning kamida ikki harfini yozing.',
     searching: 'Qidirilmoqda…',
@@ -135,6 +148,9 @@ export const uz: Translation = {
     credit: 'Joylar: Open-Meteo va GeoNames',
     failed: 'Qidirib boʻlmadi',
     failedHint: 'Internetni tekshiring. «Oʻzbekiston» boʻlimi internetsiz ham ishlaydi.',
+    largest: 'Yirik shaharlar',
+    mountains: 'Togʻlar',
+    searchWorld: 'Dunyo boʻylab qidirish',
   },
   weather: {
     high: 'Maks.',
@@ -317,19 +333,27 @@ export const uz: Translation = {
     tomorrow: 'ertaga {{value}} gacha',
   },
   rates: {
-    search: 'Kod yoki nom',
+    search: 'Valyuta nomi yoki kodi',
     others: 'Boshqa valyutalar',
-    noMatch: 'USD kabi kodni yoki nomning bir qismini yozib koʻring.',
+    noMatch: 'USD kabi kodni, valyuta yoki davlat nomini yozib koʻring.',
     perDollar: 'soʻm / USD',
     rose: '{{amount}} ga oshdi',
     fell: '{{amount}} ga tushdi',
     unchanged: 'oʻzgarmadi',
     unknown: 'oʻzgarish nomaʼlum',
     bank: 'Oʻzbekiston Markaziy banki',
+    amountIn: 'Summa, {{currency}}',
+    official:
+      '{{units}} = {{price}} ({{date}}). Bu Markaziy bankning rasmiy kursi; bankingizdagi kurs boshqacha boʻladi.',
+    refused: {
+      notANumber: 'Faqat raqam kiriting; kasr qismini bitta vergul yoki nuqta bilan ajrating.',
+      tooPrecise: 'Verguldan keyin koʻpi bilan ikkita raqam yoziladi.',
+      tooLarge: 'Bu summa juda katta.',
+    },
   },
   settings: {
     language: 'Til',
-    units: 'Birliklar',
+    units: 'Oʻlchov birliklari',
     storage: 'Xotira',
     clear: 'Keshni tozalash',
     cleared:

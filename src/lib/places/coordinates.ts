@@ -14,6 +14,11 @@ export function placeKey(position: Coordinates): string {
   return `${lat.toFixed(2)},${lon.toFixed(2)}`;
 }
 
+/** As `41.31, 69.28`. */
+export function positionLabel(position: Coordinates): string {
+  return placeKey(position).replace(',', ', ');
+}
+
 export function isSamePlace(a: Coordinates, b: Coordinates): boolean {
   // Lists call this for every row and favourite, and the subtraction is far cheaper than a key.
   return Math.abs(a.lat - b.lat) < 0.02 && placeKey(a) === placeKey(b);

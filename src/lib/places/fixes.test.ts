@@ -1,12 +1,24 @@
-import { placeKey } from './coordinates';
+import { placeKey, rounded } from './coordinates';
 import { fixesWorthKeeping, namedForSaving, placeOfFix } from './fixes';
+import { MOUNTAIN_PLACES } from './mountains';
+import { TOWNS } from './towns';
 
 test('a fix takes the name of the nearest town', () => {
   expect(placeOfFix({ lat: 39.66, lon: 66.97 })).toMatchObject({ nameRu: 'Самарканд', lat: 39.66 });
 });
 
-test('a fix within 10 km of Tashkent is in Tashkent, though a suburb is nearer', () => {
-  expect(placeOfFix({ lat: 41.36, lon: 69.36 }).name).toBe('Tashkent');
+test.each([
+  [41.22, 69.21],
+  [41.36, 69.38],
+])('a fix at %d, %d is in Tashkent, though a suburb’s point is nearer', (lat, lon) => {
+  expect(placeOfFix({ lat, lon }).name).toBe('Tashkent');
+});
+
+test('a fix at any town’s own point keeps that town’s name', () => {
+  const towns = [...TOWNS, ...MOUNTAIN_PLACES];
+  expect(towns.map((town) => placeOfFix(rounded(town)).name)).toEqual(
+    towns.map(({ nameEn }) => nameEn),
+  );
 });
 
 test('a fix over 30 km from any town has no name, and is saved under its position', () => {

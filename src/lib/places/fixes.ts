@@ -1,17 +1,29 @@
-import { isSamePlace, placeKey, within } from './coordinates';
-import { placeOfTown, TOWNS } from './towns';
+import { distanceKm, isSamePlace, positionLabel, within } from './coordinates';
+import { CAPITAL, mountainPlaceNear, placeOfTown, TOWNS } from './towns';
 import type { BundledTown, Coordinates, Place } from './types';
 
 const TOWN_REACH_KM = 30;
-const CAPITAL_REACH_KM = 10;
+const TOWN_CENTRE_KM = 1;
 const SAME_WEATHER_KM = 10;
 
-function townAt(position: Coordinates): BundledTown | undefined {
-  // Much of Tashkent lies nearer to a suburb's point than to the city's own.
-  const capital = within(CAPITAL_REACH_KM, position, TOWNS).find(
-    (town) => town.regionCode === 'UZ-TK',
-  );
-  return capital ?? within(TOWN_REACH_KM, position, TOWNS)[0];
+/** Two circles that cover the city, much of which lies nearer to a suburb's point than to its own. */
+const CAPITAL_AREA = [
+  { lat: 41.32, lon: 69.28, km: 11.5 },
+  { lat: 41.23, lon: 69.2, km: 8 },
+];
+
+export function townAt(position: Coordinates): BundledTown | undefined {
+  const [nearest] = within(TOWN_REACH_KM, position, TOWNS);
+  if (nearest && distanceKm(nearest, position) <= TOWN_CENTRE_KM) return nearest;
+  if (CAPITAL_AREA.some((circle) => distanceKm(circle, position) <= circle.km)) return CAPITAL;
+  return mountainPlaceNear(position) ?? nearest;
+}
+
+/** A saved town or fix, under the names that it would get today. */
+export function renamed<T extends Place>(place: T): T {
+  const { lat, lon, source } = place;
+  const town = source === 'search' ? undefined : townAt(place);
+  return town ? { ...place, ...placeOfTown(town), lat, lon, source } : place;
 }
 
 export function placeOfFix(position: Coordinates): Place {
@@ -22,7 +34,7 @@ export function placeOfFix(position: Coordinates): Place {
 
 /** Once saved, a nameless fix is no longer the "current location", so its position names it. */
 export function namedForSaving(place: Place): Place {
-  return { ...place, name: place.name || placeKey(place).replace(',', ', ') };
+  return { ...place, name: place.name || positionLabel(place) };
 }
 
 /** The places whose saved data may serve a fix without any, nearest first. A favourite has none. */

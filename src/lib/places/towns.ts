@@ -1,7 +1,6 @@
 import townsFile from '@assets/towns.json';
 
 import { NAME_FIELD, type Language } from '../language';
-import { createFilter } from '../search/filter';
 import { TASHKENT } from '../zone';
 
 import { isSamePlace, within } from './coordinates';
@@ -33,12 +32,20 @@ export const REGION_CODES = [
 
 export type RegionCode = (typeof REGION_CODES)[number];
 
-export const townFilter = createFilter<BundledTown>((town) => [
-  town.nameUz,
-  town.nameRu,
-  town.nameEn,
-  ...(town.aliases ?? []),
-]);
+const LARGEST = [
+  'Tashkent',
+  'Samarkand',
+  'Namangan',
+  'Andijan',
+  'Nukus',
+  'Fergana',
+  'Bukhara',
+  'Karshi',
+];
+
+export function largestCities(): BundledTown[] {
+  return LARGEST.flatMap((name) => TOWNS.filter(({ nameEn }) => nameEn === name));
+}
 
 /** The capital, then the rest by their names in that language. */
 export function townsOf(region: RegionCode, language: Language): BundledTown[] {

@@ -10,6 +10,8 @@ export interface Place extends Coordinates, Partial<Names> {
   name: string;
   /** A bundled town's region code, or the name that the search gave. */
   region?: string;
+  /** From the search, to tell namesakes in one region apart. */
+  district?: string;
   /** Empty when unknown. */
   country: string;
   countryCode?: string;
@@ -34,7 +36,7 @@ export interface BundledTown extends Coordinates, Names {
 }
 
 /** `lapsed`: there is no permission, and this was not the moment to ask for it. */
-export type LocationProblem = 'denied' | 'blocked' | 'off' | 'timeout' | 'lapsed';
+export type LocationProblem = 'denied' | 'blocked' | 'off' | 'timeout' | 'unavailable' | 'lapsed';
 
 export type Fix =
   { position: Coordinates; problem?: never } | { position?: never; problem: LocationProblem };

@@ -3,6 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 import version1 from '../../../test/stored/version-1.json';
 import version2 from '../../../test/stored/version-2.json';
 import { settle, storage } from '../../../test/support/storage';
+import { town } from '../../../test/support/storedRows';
 import { usePlaces } from '../stores/places';
 import { useSettings } from '../stores/settings';
 
@@ -49,6 +50,19 @@ test('all that version 1 stored opens whole, with what it lacked missing', async
       days: [{ ...days[0], rainChance: undefined }],
     },
   });
+});
+
+test('version 1 favourites take today’s names, and keep all else', async () => {
+  const [saved] = version1['sabo/places'].data.favourites;
+  const favourites = [
+    { ...saved, ...town('Shakhrikhan'), nameUz: 'Shaxrixon' },
+    { ...saved, ...town('Urtaaul'), id: 'home', lat: 41.22, lon: 69.21, source: 'gps' },
+  ];
+  const opened = await open({ 'sabo/places': { version: 1, data: { favourites, fixes: [] } } });
+  expect(opened['sabo/places'].favourites).toEqual([
+    { ...favourites[0], nameUz: 'Shahrixon' },
+    { ...favourites[1], ...town('Tashkent'), lat: 41.22, lon: 69.21, source: 'gps' },
+  ]);
 });
 
 test('a version 1 forecast’s rain moves to the hour of its chance', async () => {

@@ -1,3 +1,5 @@
+import currencyNames from '@assets/currency-names.json';
+
 import { createFilter } from '../search/filter';
 
 import type { Rate } from './types';
@@ -19,12 +21,15 @@ export function inListOrder(rows: Rate[]): Rate[] {
   ];
 }
 
-export const rateFilter = createFilter<Rate>((rate) => [
-  rate.code,
-  rate.nameUz,
-  rate.nameRu,
-  rate.nameEn,
-]);
+const filter = createFilter<Rate>(({ code, nameUz, nameRu, nameEn }) => ({
+  names: [code, nameUz, nameRu, nameEn],
+  hints: (currencyNames as Record<string, string[]>)[code] ?? [],
+}));
+
+/** Null for a blank query. An amount, as in `10 IDR`, is passed over. */
+export function findRates(rates: Rate[], query: string): Rate[] | null {
+  return filter(rates, query.replace(/^[\d\s]+/, ''));
+}
 
 export function directionOf({ diff }: Rate): Direction {
   if (diff === null) return 'unknown';

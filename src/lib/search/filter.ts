@@ -1,55 +1,88 @@
-import { looseKey, plainKey } from './fold';
+import { looseKey, plainKey, spellings } from './fold';
 
-/** An item's folded names, each on a line of its own, so that one search covers them all. */
+export interface SearchNames {
+  /** What the item is called. */
+  names: string[];
+  /** What else leads to it, such as its region or country. These rank after the names. */
+  hints: string[];
+}
+
+/** Folded texts, each on a line of its own, so that one search covers them all. */
 interface Keys {
   plain: string;
   loose: string;
 }
 
-export interface Filter<T> {
-  /** The matches, best first; null when the query holds nothing to filter by. */
-  matches(items: readonly T[], query: string): T[] | null;
+type Index = Record<'names' | 'hints' | 'words', Keys>;
+
+/** The matches, best first; null for a blank query. */
+export type Filter<T> = (items: readonly T[], query: string) => T[] | null;
+
+function wordsOf(text: string): string[] {
+  return text.split(/[\s,/-]+/);
 }
 
-function keysOf(names: string[]): Keys {
-  // People type е for ё.
-  const plain = [...new Set(names.map(plainKey).flatMap((key) => [key, key.replace(/yo/g, 'e')]))];
-  const lines = (keys: string[]): string => ['', ...keys, ''].join('\n');
-  return { plain: lines(plain), loose: lines(plain.map(looseKey)) };
+function keysOf(texts: string[]): Keys {
+  const plain = `\n${[...new Set(texts)].join('\n')}\n`;
+  return { plain, loose: looseKey(plain) };
 }
 
-/** 0 for a whole name, 1 for a name's start, 2 for any other part. */
-function distanceOf(lines: string, key: string): number {
-  if (!lines.includes(key)) return Infinity;
-  if (!lines.includes(`\n${key}`)) return 2;
-  return lines.includes(`\n${key}\n`) ? 0 : 1;
+function indexOf({ names, hints }: SearchNames): Index {
+  const fold = (texts: string[]): string[][] =>
+    texts.flatMap(spellings).map((text) => wordsOf(text).map(plainKey));
+  const [own, other] = [fold(names), fold(hints)];
+  return {
+    names: keysOf(own.map((words) => words.join(''))),
+    hints: keysOf(other.map((words) => words.join(''))),
+    words: keysOf([...own, ...other].flat()),
+  };
 }
 
-/** Lower is better. At each distance a plain match comes before a loose one. */
-function rankOf(keys: Keys, plain: string, loose: string): number {
-  return Math.min(distanceOf(keys.plain, plain), distanceOf(keys.loose, loose) + 0.5);
+function typedKeys(text: string): Keys {
+  const plain = plainKey(text);
+  return { plain, loose: looseKey(plain) };
+}
+
+/** Below 1: a whole line comes before a line's start, and plain before loose. */
+function startRank(keys: Keys, { plain, loose }: Keys): number {
+  if (keys.plain.includes(`\n${plain}\n`)) return 0;
+  if (keys.loose.includes(`\n${loose}\n`)) return 0.25;
+  if (keys.plain.includes(`\n${plain}`)) return 0.5;
+  return keys.loose.includes(`\n${loose}`) ? 0.75 : Infinity;
+}
+
+/** Lower is better. */
+function rankOf(index: Index, whole: Keys, words: Keys[]): number {
+  const wordRank = (word: Keys): number =>
+    Math.min(startRank(index.words, word), index.names.plain.includes(word.plain) ? 1 : Infinity);
+  return Math.min(
+    startRank(index.names, whole),
+    1 + startRank(index.hints, whole),
+    2 + Math.max(...words.map(wordRank)),
+  );
 }
 
 /** A filter that finds an item by any of its names, however they are typed. */
-export function createFilter<T extends object>(namesOf: (item: T) => string[]): Filter<T> {
-  const folded = new WeakMap<T, Keys>();
+export function createFilter<T extends object>(namesOf: (item: T) => SearchNames): Filter<T> {
+  const indices = new WeakMap<T, Index>();
 
-  function keysFor(item: T): Keys {
-    const keys = folded.get(item) ?? keysOf(namesOf(item));
-    folded.set(item, keys);
-    return keys;
+  function indexFor(item: T): Index {
+    const index = indices.get(item) ?? indexOf(namesOf(item));
+    indices.set(item, index);
+    return index;
   }
 
-  function matches(items: readonly T[], query: string): T[] | null {
-    const plain = plainKey(query);
-    if (!plain) return null;
-    const loose = looseKey(plain);
+  return (items, query) => {
+    if (!query.trim()) return null;
+    const whole = typedKeys(query);
+    const words = wordsOf(query)
+      .map(typedKeys)
+      .filter(({ plain }) => plain);
+    if (words.length === 0) return [];
     return items
-      .map((item, order) => ({ item, order, rank: rankOf(keysFor(item), plain, loose) }))
+      .map((item, order) => ({ item, order, rank: rankOf(indexFor(item), whole, words) }))
       .filter(({ rank }) => rank < Infinity)
       .sort((a, b) => a.rank - b.rank || a.order - b.order)
       .map(({ item }) => item);
-  }
-
-  return { matches };
+  };
 }

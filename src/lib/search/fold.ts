@@ -25,6 +25,17 @@ export function plainKey(text: string): string {
     .replace(/[^a-z0-9]/g, '');
 }
 
+/** A name as it is written, and as people type it: with u for oʻ, and е for ё. */
+export function spellings(name: string): string[] {
+  return [
+    ...new Set([
+      name,
+      name.replace(/oʻ/gi, 'u'),
+      name.replace(/yo(?!ʻ)/gi, 'e').replace(/ё/gi, 'е'),
+    ]),
+  ];
+}
+
 /** Evens out the rival spellings of a plain key: `buxoro` and `bukhara` give `buhara`. */
 export function looseKey(plain: string): string {
   return plain
@@ -33,5 +44,5 @@ export function looseKey(plain: string): string {
     .replace(/q/g, 'k')
     .replace(/ye/g, 'e')
     .replace(/o/g, 'a')
-    .replace(/([a-z])\1+/g, '$1');
+    .replace(/([a-z])\1/g, '$1');
 }

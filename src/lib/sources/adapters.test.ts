@@ -180,6 +180,13 @@ describe('place search', () => {
     expect(await searchPlaces('zzz', 'en')).toEqual([]);
   });
 
+  test('keeps the district, and puts a name on one line', async () => {
+    provide(() => ({ results: [{ name: 'New\n\tTown ', latitude: 1, admin2: 'North' }] }));
+    expect(await searchPlaces('New', 'en')).toMatchObject([
+      { name: 'New Town', district: 'North' },
+    ]);
+  });
+
   test('keeps a result with no country, zone or longitude', async () => {
     provide(() => ({ results: [{ name: 'Greenwich', latitude: 51.48 }, { name: 'Nowhere' }] }));
     expect(await searchPlaces('Green', 'en')).toMatchObject([

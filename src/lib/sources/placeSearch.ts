@@ -9,7 +9,12 @@ import { getJson } from './http';
 const URL = 'https://geocoding-api.open-meteo.com/v1/search';
 const MOST_RESULTS = 10;
 
-const Label = v.pipe(v.string(), v.nonEmpty(), v.maxLength(200));
+const Label = v.pipe(
+  v.string(),
+  v.transform((text) => text.replace(/\s+/g, ' ').trim()),
+  v.nonEmpty(),
+  v.maxLength(200),
+);
 const OptionalLabel = v.fallback(v.optional(Label), undefined);
 
 const Result = v.pipe(
@@ -18,6 +23,7 @@ const Result = v.pipe(
     latitude: v.optional(Latitude),
     longitude: v.optional(Longitude),
     admin1: OptionalLabel,
+    admin2: OptionalLabel,
     country: OptionalLabel,
     country_code: OptionalLabel,
     timezone: OptionalLabel,
@@ -36,6 +42,7 @@ function placeOf(result: v.InferOutput<typeof Result>): Place {
   return {
     name: result.name,
     region: result.admin1,
+    district: result.admin2,
     country: result.country ?? '',
     countryCode: result.country_code,
     // The provider leaves out every empty field, and that includes a coordinate of exactly 0.

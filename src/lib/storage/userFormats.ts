@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { LANGUAGES, type Language } from '../language';
 import { withFavourite } from '../places/favourites';
+import { renamed } from '../places/fixes';
 import type { Coordinates, Favourite } from '../places/types';
 import { goodRows, Latitude, Longitude } from '../schemas';
 import { UNITS, type Unit } from '../weather/units';
@@ -36,12 +37,22 @@ const StoredFavourite = v.object({
   ...position,
   ...v.entriesFromList(['id', 'name', 'country', 'timezone', 'createdAt'], v.string()),
   ...v.entriesFromList(
-    ['nameUz', 'nameRu', 'nameEn', 'region', 'countryCode'],
+    ['nameUz', 'nameRu', 'nameEn', 'region', 'district', 'countryCode'],
     v.optional(v.string()),
   ),
   source: v.picklist(['bundled', 'search', 'gps']),
   sortOrder: v.number(),
 });
+
+const StoredPlaces = v.object({
+  favourites: v.array(StoredFavourite),
+  fixes: v.array(v.object(position)),
+});
+
+/** Version 1 spelt seven towns in an unusual way, and named parts of Tashkent after its suburbs. */
+function fromVersion1({ favourites, fixes }: Places): Places {
+  return { favourites: favourites.map(renamed), fixes };
+}
 
 const FIELD = /"\w+":("[^"]*"|true|false)/g;
 const FLAT_OBJECT = /\{[^{}]*\}/g;
@@ -61,7 +72,7 @@ export const SETTINGS_ROW: UserRow<Partial<Settings>> = {
 
 export const PLACES_ROW: UserRow<Partial<Places>> = {
   name: 'sabo/places',
-  format: [v.object({ favourites: v.array(StoredFavourite), fixes: v.array(v.object(position)) })],
+  format: [v.pipe(StoredPlaces, v.transform(fromVersion1)), StoredPlaces],
   salvage(text) {
     const objects = text.match(FLAT_OBJECT) ?? [];
     return {

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { placeKey } from './coordinates';
-import { REGION_CODES, townFilter, TOWNS, townsOf } from './towns';
+import { placeKey } from '../places/coordinates';
+import { REGION_CODES, TOWNS, townsOf } from '../places/towns';
 
-const find = (query) => townFilter.matches(TOWNS, query);
+import { findTowns as find } from './findTowns';
 
 test('201 towns, each with a place key of its own, fill the 14 regions', () => {
   expect(new Set(TOWNS.map(placeKey)).size).toBe(201);
@@ -16,7 +16,11 @@ test.each([
   ['Toshkent', ['TASHKENT', 'Тошкент']],
   ['Samarqand', ['samarkand', 'Самарқанд']],
   ['Fargʻona', ["farg'ona", 'farg’ona', 'fargona', 'Фарғона', 'ферг']],
-  ['Qoʻqon', ['Қўқон', 'qoqon', 'kokand']],
+  ['Qoʻqon', ['Қўқон', 'qoqon', 'kokand', 'Quqon', 'Кукон']],
+  ['Xoʻjayli', ['Xujayli']],
+  ['Chimyon', ['Чимган']],
+  ['Qamchiq dovoni', ['камчик']],
+  ['Shahrixon', ['Shaxrixon']],
   ['Buxoro', ['bukh', 'buhara', 'Бухоро']],
   ['Xiva', ['hiva', 'khiva']],
   ['Qarshi', ['karshi', 'Қарши']],
@@ -32,8 +36,20 @@ test.each([
   expect(queries.map((query) => find(query)[0].nameUz)).toEqual(queries.map(() => nameUz));
 });
 
-test('a query with no letters leaves the list unfiltered, and a pattern is only text', () => {
-  expect(find(" ' .* ")).toBeNull();
+test.each([
+  ['Xorazm', 'UZ-XO'],
+  ['Toshkent shahri', 'UZ-TK'],
+  ['Бухарская область', 'UZ-BU'],
+])('“%s” finds the towns of %s', (query, region) => {
+  expect(new Set(find(query))).toEqual(new Set(townsOf(region, 'uz')));
+});
+
+test.each(['Москва', 'يورو', " ' .* "])('“%s” finds nothing', (query) => {
+  expect(find(query)).toEqual([]);
+});
+
+test('a blank query leaves the list unfiltered, and a pattern is only text', () => {
+  expect(find('  ')).toBeNull();
   expect(find('(x.+a')).toEqual(find('xa'));
 });
 
