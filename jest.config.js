@@ -34,7 +34,7 @@ module.exports = {
   projects: [
     {
       displayName: 'rules',
-      roots: ['<rootDir>/src'],
+      roots: ['<rootDir>/src', '<rootDir>/test/live', '<rootDir>/test/native'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
       moduleNameMapper,
     },

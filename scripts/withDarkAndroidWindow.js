@@ -1,4 +1,4 @@
-const { AndroidConfig, withAndroidStyles } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidStyles, withMainApplication } = require('expo/config-plugins');
 
 const { assignStylesValue, getAppThemeGroup } = AndroidConfig.Styles;
 
@@ -8,8 +8,10 @@ const DARK_WINDOW = {
   'android:windowBackground': '@color/splashscreen_background',
 };
 
-/** A config plugin. Without it, Android's light mode puts a white bar under the dark tabs. */
-module.exports = (config) =>
+const DELEGATE = 'androidx.appcompat.app.AppCompatDelegate';
+const NIGHT_MODE = `${DELEGATE}.setDefaultNightMode(${DELEGATE}.MODE_NIGHT_YES)`;
+
+const withDarkStyles = (config) =>
   withAndroidStyles(config, (styles) => {
     for (const [name, value] of Object.entries(DARK_WINDOW)) {
       const item = { add: true, parent: getAppThemeGroup(), name, value };
@@ -17,3 +19,16 @@ module.exports = (config) =>
     }
     return styles;
   });
+
+// On Android 8 and 9, React Native colours the bar by the night mode and ignores the styles.
+const withNightMode = (config) =>
+  withMainApplication(config, (application) => {
+    const file = application.modResults;
+    if (!file.contents.includes(NIGHT_MODE)) {
+      file.contents = file.contents.replace('super.onCreate()', `$&\n    ${NIGHT_MODE}`);
+    }
+    return application;
+  });
+
+/** A config plugin. Without it, Android's light mode puts a white bar under the dark tabs. */
+module.exports = (config) => withNightMode(withDarkStyles(config));

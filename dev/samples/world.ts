@@ -24,6 +24,7 @@ const CITIES: City[] = [
   { name: 'London|Лондон|London', region: 'Angliya|Англия|England', country: 'Buyuk Britaniya|Великобритания|United Kingdom', countryCode: 'GB', lat: 51.51, lon: -0.13, timezone: 'Europe/London' },
   { name: 'Istanbul|Стамбул|Istanbul', country: 'Turkiya|Турция|Türkiye', countryCode: 'TR', lat: 41.01, lon: 28.95, timezone: 'Europe/Istanbul' },
   { name: 'Moskva|Москва|Moscow', country: 'Rossiya|Россия|Russia', countryCode: 'RU', lat: 55.75, lon: 37.62, timezone: 'Europe/Moscow' },
+  { name: 'Samarqand|Самарканд|Samarkand', country: 'Oʻzbekiston|Узбекистан|Uzbekistan', countryCode: 'UZ', lat: 39.65, lon: 66.96, timezone: 'Asia/Samarkand' },
   { name: 'Olmaota|Алматы|Almaty', country: 'Qozogʻiston|Казахстан|Kazakhstan', countryCode: 'KZ', lat: 43.25, lon: 76.92, timezone: 'Asia/Almaty' },
   { name: 'Seul|Сеул|Seoul', country: 'Janubiy Koreya|Южная Корея|South Korea', countryCode: 'KR', lat: 37.57, lon: 126.98, timezone: 'Asia/Seoul' },
   { name: "Sian|Сиань|Xi'an", region: 'Shensi|Шэньси|Shaanxi', country: 'Xitoy|Китай|China', countryCode: 'CN', lat: 34.26, lon: 108.93, timezone: 'Asia/Shanghai' },

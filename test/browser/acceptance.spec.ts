@@ -147,7 +147,7 @@ test('9. a denied location is explained, beside “Pick a place”', async ({ ap
   await app.button('Use my location').click();
   await expect(app.text(/was not allowed to use your location/)).toBeVisible();
   await app.button('Pick a place').click();
-  await expect(app.button('Tashkent')).toBeVisible();
+  await expect(app.button('Tashkent').first()).toBeVisible();
 });
 
 test('10. in Russian, tabs, towns and currencies have Russian names', async ({ app, page }) => {
@@ -160,7 +160,7 @@ test('10. in Russian, tabs, towns and currencies have Russian names', async ({ a
   await app.tab('Погода').click();
   await app.button('Самарканд, сменить место').click();
   await app.button('Добавить место').click();
-  await expect(app.button('Андижан')).toBeVisible();
+  await expect(app.button('Андижан').first()).toBeVisible();
 });
 
 test('11. on 29 February, last year is 28 February', async ({ app }) => {

@@ -17,7 +17,7 @@ const SAMARKAND = town('Samarkand');
 function widestData(language) {
   const fetchedAt = AFTERNOON - DAY;
   const [forecast, air] = [sampleForecast, sampleAir].map((sample) => sample(SAMARKAND, fetchedAt));
-  const downpour = { code: 80, rainChance: 100 };
+  const downpour = { code: 80, rainChance: 100, rainMm: 0.9, gustKmh: 110 };
   forecast.hours.forEach((hour) => Object.assign(hour, downpour, { temp: 44, humidity: 100 }));
   forecast.days.forEach((day) => Object.assign(day, downpour, { min: 38, max: 44 }));
   air.hours.forEach((hour) =>
@@ -61,6 +61,10 @@ async function* walk(app, page, language) {
   await app.tab(locale.tabs.rates).click();
   await app.text('1 USD').waitFor();
   yield 'Rates';
+  await app.text('1 USD').click();
+  await page.getByRole('textbox').first().fill('12345678,99');
+  await page.getByRole('textbox').first().press('9');
+  yield 'a currency';
 
   await app.relaunch('/locations');
   await page.getByTestId('grip').first().waitFor();

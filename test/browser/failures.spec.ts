@@ -1,4 +1,5 @@
-import { inTashkent, rowName, town, usedPhone } from '../support/storedRows';
+import { answerTo } from '../support/answers';
+import { inTashkent, rowName, town, usedPhone, userRows } from '../support/storedRows';
 
 import { expect, test } from './fixtures';
 
@@ -23,6 +24,28 @@ for (const [failure, answer] of Object.entries({
   });
 }
 
+for (const [phoneTime, trueTime, nextHour] of [
+  ['14T23:58', '15T00:01', '01:00'],
+  ['15T20:12', '15T14:12', '15:00'],
+  ['14T14:12', '15T14:12', '15:00'],
+]) {
+  test(`a phone that says ${phoneTime} at ${trueTime} shows the true hours`, async ({
+    app,
+    page,
+  }) => {
+    app.now = inTashkent(`2026-10-${phoneTime}`);
+    app.answers.forecast = app.answers.air = (route, url) =>
+      route.fulfill({ json: answerTo(url, inTashkent(`2026-10-${trueTime}`)) });
+    await app.open(userRows([SAMARKAND]));
+
+    await expect(page.getByTestId('hour').nth(1)).toContainText(nextHour);
+    await expect(page.getByTestId('day').first()).toContainText('Today15 Oct');
+    await app.button(/^AQI 120, Sensitive/).click();
+    await expect(page.getByTestId('aqi')).toHaveText('120');
+    await expect(app.button(new RegExp(`^Updated ${trueTime.slice(3, 7)}`))).toBeVisible();
+  });
+}
+
 test('an unknown link leads home', async ({ app, page }) => {
   await app.open(usedPhone([SAMARKAND]), '/no/such/page');
   await expect(app.chip()).toBeVisible();
@@ -32,6 +55,6 @@ test('an unknown link leads home', async ({ app, page }) => {
 test('a link straight to the Locations sheet works on a fresh install', async ({ app }) => {
   await app.open({}, '/locations');
   await app.button('Add place').click();
-  await app.button('Tashkent').click();
+  await app.button('Tashkent').first().click();
   await expect(app.card('14 days')).toBeVisible();
 });

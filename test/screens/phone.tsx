@@ -76,12 +76,14 @@ export async function setOnline(online) {
   await wait();
 }
 
+export function setAppState(state) {
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+}
+
 export async function leaveAndReturn(at) {
-  const report = (state) =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
-  act(() => report('background'));
+  setAppState('background');
   jest.setSystemTime(at);
-  act(() => report('active'));
+  setAppState('active');
   await wait();
 }
 

@@ -1,12 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Animated, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonStyles } from '@/components/ui/commonStyles';
@@ -14,27 +7,24 @@ import { ignoreSecondTap } from '@/components/ui/doubleTap';
 import { colors, radius, space } from '@/constants/theme';
 
 import { ClosableTitle, useClose } from './ClosableTitle';
+import { useBottomInset } from './useBottomInset';
 import { useSheetMotion } from './useSheetMotion';
 
 /** A panel over the dimmed screen, as tall as its content. Pulling its title down closes it. */
 export function Sheet({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  const insets = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useBottomInset();
   const { height } = useWindowDimensions();
   const close = useClose();
   const { shown, pulled, panHandlers } = useSheetMotion();
   const slide = shown.interpolate({ inputRange: [0, 1], outputRange: [height, 0] });
   const placement = {
-    paddingBottom: insets.bottom,
+    paddingBottom,
     transform: [{ translateY: Animated.add(slide, pulled) }],
   };
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the panel's own room for the home bar.
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.screen, { paddingTop: insets.top + space.xl }]}
-    >
+    <View style={[styles.screen, { paddingTop: top + space.xl }]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: shown }]}>
         {/* Screen readers and keyboards have the close button. */}
         <Pressable
@@ -58,7 +48,7 @@ export function Sheet({ title, children }: { title: string; children: ReactNode 
         </View>
         {children}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

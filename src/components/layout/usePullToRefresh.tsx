@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, type RefreshControlProps } from 'react-native';
 
 import { colors } from '@/constants/theme';
@@ -9,6 +10,9 @@ export function usePullToRefresh(
   offset: number = 0,
 ): ReactElement<RefreshControlProps> {
   const [isPulled, setPulled] = useState(false);
+
+  // On iOS, a spinner that leaves the screen while it turns comes back stuck.
+  useFocusEffect(useCallback(() => () => setPulled(false), []));
 
   function onRefresh(): void {
     setPulled(true);

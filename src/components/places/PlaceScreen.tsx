@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NothingSaved } from '@/components/layout/dataStates';
@@ -36,7 +36,8 @@ export function PlaceScreen({ query, skeleton, children }: Props): ReactElement 
   const [barHeight, setBarHeight] = useState(size.touch + 2 * space.xs);
   const [scrolled] = useState(() => new Animated.Value(0));
   const refresh = usePlaceRefresh(query);
-  const refreshControl = usePullToRefresh(refresh, top + barHeight);
+  // iOS adds the offset to the length of the pull, so there the spinner stays between the pills.
+  const refreshControl = usePullToRefresh(refresh, top + (Platform.OS === 'ios' ? 0 : barHeight));
 
   const name = format.placeName(query.place);
   const withoutData = query.isOffline ? <NothingSavedHere query={query} /> : skeleton;

@@ -71,6 +71,7 @@ function AirChip({ air: { moment, oldSince, isLoading } }: { air: AirBeside }): 
   return (
     <Touchable
       label={spoken(value, caption)}
+      testID="air-chip"
       onPress={() => router.navigate('/air')}
       style={[styles.chip, isFilled && painted(swatch)]}
     >

@@ -48,7 +48,9 @@ function startRank(keys: Keys, { plain, loose }: Keys): number {
   if (keys.plain.includes(`\n${plain}\n`)) return 0;
   if (keys.loose.includes(`\n${loose}\n`)) return 0.25;
   if (keys.plain.includes(`\n${plain}`)) return 0.5;
-  return keys.loose.includes(`\n${loose}`) ? 0.75 : Infinity;
+  // Cut down to two letters, as `yen` is to `en`, a key would start too many words.
+  const isTelling = loose.length > 2 || loose.length === plain.length;
+  return isTelling && keys.loose.includes(`\n${loose}`) ? 0.75 : Infinity;
 }
 
 /** Lower is better. */

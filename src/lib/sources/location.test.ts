@@ -3,7 +3,8 @@ import * as Location from 'expo-location';
 import { locate } from './location';
 
 jest.mock('expo-location', () => ({
-  Accuracy: { Balanced: 3 },
+  Accuracy: { Low: 2 },
+  getLastKnownPositionAsync: jest.fn(),
   PermissionStatus: { GRANTED: 'granted' },
   hasServicesEnabledAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
@@ -36,6 +37,15 @@ test('approximate location is enough, is asked for once, and comes out rounded',
   expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(
     expect.objectContaining({ mayShowUserSettingsDialog: false }),
   );
+});
+
+test('a position that the phone has just had is used, with no new fix', async () => {
+  Location.getLastKnownPositionAsync.mockResolvedValue({
+    coords: { latitude: 39.654, longitude: 66.959 },
+  });
+  expect(await locate({ mayAsk: true })).toEqual({ position: { lat: 39.65, lon: 66.96 } });
+  expect(Location.getLastKnownPositionAsync).toHaveBeenCalledWith({ maxAge: 120_000 });
+  expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
 });
 
 test('without a tap there is no prompt', async () => {

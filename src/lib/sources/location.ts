@@ -6,19 +6,31 @@ import type { Fix } from '../places/types';
 
 const LONGEST_WAIT = 10 * SECOND;
 
+const RECENT = 2 * MINUTE;
+
+// What Android answers without Google Play services.
+const NO_PROVIDER = 'ERR_LOCATION_REQUEST_REJECTED';
+
 const POSITION_OPTIONS = {
-  accuracy: Location.Accuracy.Balanced,
+  // A kilometre, which is all that Sabo keeps.
+  accuracy: Location.Accuracy.Low,
   // Android would otherwise open a dialog of its own, at any launch.
   mayShowUserSettingsDialog: false,
   // A browser would otherwise accept a position of any age.
-  maximumAge: MINUTE,
+  maximumAge: RECENT,
 };
+
+/** A phone takes a new fix unless it is asked for the one that it has. */
+async function position(): Promise<Location.LocationObject> {
+  const known = await Location.getLastKnownPositionAsync({ maxAge: RECENT });
+  return known ?? Location.getCurrentPositionAsync(POSITION_OPTIONS);
+}
 
 /** `getCurrentPositionAsync` has no timeout of its own. */
 function positionInTime(): Promise<Location.LocationObject> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new Error('No position in time')), LONGEST_WAIT);
-    Location.getCurrentPositionAsync(POSITION_OPTIONS)
+    position()
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });
@@ -42,6 +54,7 @@ async function takeFix(mayAsk: boolean): Promise<Fix> {
 }
 
 export function locate({ mayAsk }: { mayAsk: boolean }): Promise<Fix> {
-  // To the user, every other failure is the same thing: no position came.
-  return takeFix(mayAsk).catch((): Fix => ({ problem: 'timeout' }));
+  return takeFix(mayAsk).catch((error: { code?: unknown }): Fix => ({
+    problem: error.code === NO_PROVIDER ? 'unavailable' : 'timeout',
+  }));
 }
