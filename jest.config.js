@@ -10,7 +10,6 @@ function phone(platform) {
     roots: ['<rootDir>/test/screens'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
-    resolver: 'react-native-worklets/jest/resolver',
     // The preset's own transform, with React Compiler on as it is in the app.
     transform: {
       '\\.[jt]sx?$': [
@@ -18,11 +17,7 @@ function phone(platform) {
         { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
       ],
     },
-    moduleNameMapper: {
-      ...moduleNameMapper,
-      // Its source, as Metro takes it: in the compiled copy, Babel cannot find the worklets.
-      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
-    },
+    moduleNameMapper,
   };
 }
 

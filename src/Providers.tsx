@@ -23,9 +23,11 @@ interface Props {
   children: ReactNode;
 }
 
+// Asked for early, to arrive while the router's code runs. Should one fail, the system's will do.
+const fonts = loadAsync(fontFiles).catch(() => undefined);
+
 async function start(queryClient: QueryClient): Promise<Status> {
-  // Should a font fail to load, the system's own will do.
-  const [, data] = await Promise.allSettled([loadAsync(fontFiles), launch(queryClient)]);
+  const [data] = await Promise.allSettled([launch(queryClient), fonts]);
   return data.status === 'fulfilled' ? 'ready' : 'failed';
 }
 

@@ -3,14 +3,12 @@ import type { ReactElement } from 'react';
 
 import { Sheet } from '@/components/layout/Sheet';
 import { Locations } from '@/components/places/Locations';
-import { useActiveId } from '@/lib/hooks/useActivePlace';
 import { useLocale } from '@/lib/hooks/useLocale';
 import { activatePlace } from '@/lib/stores/settings';
 
 export default function LocationsSheet(): ReactElement {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const activeId = useActiveId();
 
   function switchTo(id: string): void {
     // A slow position can arrive after the user has gone on.
@@ -21,7 +19,7 @@ export default function LocationsSheet(): ReactElement {
 
   return (
     <Sheet title={t('places.title')}>
-      <Locations activeId={activeId} onSwitch={switchTo} />
+      <Locations onSwitch={switchTo} />
     </Sheet>
   );
 }

@@ -13,9 +13,6 @@ import { AFTERNOON } from '../support/storedRows';
 
 import { labelOf } from './matchers';
 
-// The router's test library puts in a mock that is too thin for the gesture handler.
-jest.dontMock('react-native-reanimated');
-
 let taps = 0;
 let isOnline, reportConnection, running;
 

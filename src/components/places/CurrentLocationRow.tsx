@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLayout } from '@/components/ui/useLayout';
 import { space } from '@/constants/theme';
+import { useIsActive } from '@/lib/hooks/useActivePlace';
 import { useLocale } from '@/lib/hooks/useLocale';
 import { useIsFinding, type LocationRequest } from '@/lib/hooks/useLocation';
 import { CURRENT, favouriteAt } from '@/lib/places/favourites';
@@ -19,17 +20,11 @@ import { PlaceName } from './PlaceName';
 
 interface Props {
   location: LocationRequest;
-  isFollowed: boolean;
   onSwitch: (id: string) => void;
   onSave: (place: Place) => void;
 }
 
-export function CurrentLocationRow({
-  location,
-  isFollowed,
-  onSwitch,
-  onSave,
-}: Props): ReactElement {
+export function CurrentLocationRow({ location, onSwitch, onSave }: Props): ReactElement {
   const { t, format } = useLocale();
   const { isCramped } = useLayout();
   const {
@@ -38,7 +33,7 @@ export function CurrentLocationRow({
   } = usePlaces();
   const { request, isLocating } = location;
   const isFinding = useIsFinding() || isLocating;
-  const isActive = isFollowed && fix !== undefined;
+  const isActive = useIsActive(CURRENT) && fix !== undefined;
 
   const follow = (): void => onSwitch(CURRENT);
   const save = (position: Coordinates): void => onSave(placeOfFix(position));

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { spoken } from '@/components/ui/AccessibleGroup';
 import { commonStyles } from '@/components/ui/commonStyles';
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { ConditionIcon } from '@/components/weather/ConditionIcon';
 import { conditionName } from '@/components/weather/wording';
 import { space } from '@/constants/theme';
 import { isOld } from '@/lib/freshness';
+import { useIsActive } from '@/lib/hooks/useActivePlace';
 import { useClock } from '@/lib/hooks/useClock';
 import { useSavedForecast, useWeatherMoment } from '@/lib/hooks/useForecast';
 import { useLocale } from '@/lib/hooks/useLocale';
@@ -19,17 +19,16 @@ import { weatherNow } from '@/lib/weather/moment';
 import { localDate, localTime, TASHKENT } from '@/lib/zone';
 
 import { PlaceName } from './PlaceName';
-import { reorder } from './reorder';
 import { useTapNotSwipe } from './useTapNotSwipe';
 
 interface Props {
   favourite: Favourite;
-  isActive: boolean;
   onPress: (id: string) => void;
 }
 
-export function FavouriteRow({ favourite, isActive, onPress }: Props): ReactElement {
+export function FavouriteRow({ favourite, onPress }: Props): ReactElement {
   const tap = useTapNotSwipe(() => onPress(favourite.id));
+  const isActive = useIsActive(favourite.id);
   const locale = useLocale();
   const { t, format } = locale;
   const forecast = useSavedForecast(favourite);
@@ -57,7 +56,7 @@ export function FavouriteRow({ favourite, isActive, onPress }: Props): ReactElem
       label={spoken(name, ownTime, area, ...outside, age, isActive && t('places.active'))}
       testID="favourite"
       {...tap}
-      style={[commonStyles.spread, styles.row, styles.inset]}
+      style={[commonStyles.spread, styles.row]}
     >
       <PlaceName
         name={name}
@@ -83,56 +82,9 @@ export function FavouriteRow({ favourite, isActive, onPress }: Props): ReactElem
   );
 }
 
-interface EditableProps {
-  favourite: Favourite;
-  isActive: boolean;
-  onDelete: (id: string) => void;
-}
-
-/** Moving and deleting with no gesture. */
-export function EditableFavouriteRow({
-  favourite,
-  isActive,
-  onDelete,
-}: EditableProps): ReactElement {
-  const { t, format } = useLocale();
-  const favourites = usePlaces((places) => places.favourites);
-  const { id } = favourite;
-  const position = favourites.findIndex((other) => other.id === id);
-  const name = format.placeName(favourite);
-
-  return (
-    <View style={[commonStyles.spread, styles.row]}>
-      <PlaceName name={name} detail={format.placeArea(favourite, favourites)} isActive={isActive} />
-      <View style={styles.buttons}>
-        <IconButton
-          icon="arrow-up"
-          label={t('places.moveUp', { name })}
-          disabled={position === 0}
-          onPress={() => reorder(id, position - 1)}
-        />
-        <IconButton
-          icon="arrow-down"
-          label={t('places.moveDown', { name })}
-          disabled={position === favourites.length - 1}
-          onPress={() => reorder(id, position + 1)}
-        />
-        <IconButton
-          icon="trash-outline"
-          color="down"
-          label={t('places.delete', { name })}
-          onPress={() => onDelete(id)}
-        />
-      </View>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  row: { flex: 1, minHeight: 64, paddingVertical: space.sm },
-  inset: { paddingRight: space.card },
+  row: { flex: 1, minHeight: 64, paddingVertical: space.sm, paddingRight: space.card },
   weather: { alignItems: 'flex-end' },
   old: { opacity: 0.55 },
   temperature: { minWidth: 44, textAlign: 'right' },
-  buttons: { flexDirection: 'row', marginLeft: 'auto' },
 });

@@ -9,24 +9,19 @@ import { space } from '@/constants/theme';
 import { useRenewOldForecasts } from '@/lib/hooks/useForecast';
 import { useLocale } from '@/lib/hooks/useLocale';
 import { useLocationRequest } from '@/lib/hooks/useLocation';
-import { CURRENT } from '@/lib/places/favourites';
 import type { Favourite } from '@/lib/places/types';
 import { deleteFavourite, saveFavourite } from '@/lib/stores/favourites';
 import { usePlaces } from '@/lib/stores/places';
 
 import { CurrentLocationRow } from './CurrentLocationRow';
+import { EditableFavouriteRow } from './EditableFavouriteRow';
 import { FavouriteList } from './FavouriteList';
-import { EditableFavouriteRow, FavouriteRow } from './FavouriteRow';
+import { FavouriteRow } from './FavouriteRow';
 import { FavouritesCaption } from './FavouritesCaption';
 import { LimitNotice } from './LimitNotice';
 import { SwipeToDelete } from './SwipeToDelete';
 
-interface Props {
-  activeId: string;
-  onSwitch: (id: string) => void;
-}
-
-export function Locations({ activeId, onSwitch }: Props): ReactElement {
+export function Locations({ onSwitch }: { onSwitch: (id: string) => void }): ReactElement {
   const { t } = useLocale();
   const favourites = usePlaces((places) => places.favourites);
   const location = useLocationRequest();
@@ -47,15 +42,17 @@ export function Locations({ activeId, onSwitch }: Props): ReactElement {
 
   function renderRow(favourite: Favourite): ReactElement {
     const { id } = favourite;
-    const row = { favourite, isActive: id === activeId };
-    if (isEditing) return <EditableFavouriteRow {...row} onDelete={remove} />;
+    if (isEditing) return <EditableFavouriteRow favourite={favourite} onDelete={remove} />;
     return (
       <SwipeToDelete
         isOpen={id === swipedId}
         onOpenChange={(isOpen) => setSwipedId(isOpen ? id : undefined)}
         onDelete={() => remove(id)}
       >
-        <FavouriteRow {...row} onPress={swipedId ? () => setSwipedId(undefined) : onSwitch} />
+        <FavouriteRow
+          favourite={favourite}
+          onPress={swipedId ? () => setSwipedId(undefined) : onSwitch}
+        />
       </SwipeToDelete>
     );
   }
@@ -70,7 +67,6 @@ export function Locations({ activeId, onSwitch }: Props): ReactElement {
             <View style={styles.current}>
               <CurrentLocationRow
                 location={location}
-                isFollowed={activeId === CURRENT}
                 onSwitch={onSwitch}
                 onSave={(place) => setRefused(!saveFavourite(place))}
               />

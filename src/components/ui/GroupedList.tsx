@@ -42,7 +42,7 @@ function cellsOf<T>({ caption, items }: Group<T>, keyOf: (item: T) => string): C
 function CellFrame({ onLayout, ...rest }: ViewProps): ReactElement {
   function reportSize(event: LayoutChangeEvent): void {
     try {
-      onLayout?.(event);
+      if (onLayout) onLayout(event);
     } catch (error) {
       if (!String(error).includes('index out of bounds')) throw error;
     }

@@ -4,14 +4,14 @@ import type { Place } from '../places/types';
 import { usePlaces } from '../stores/places';
 import { useSettings } from '../stores/settings';
 
-export function useActiveId(): string {
+export function useIsActive(id: string): boolean {
   const favourites = usePlaces((places) => places.favourites);
-  return useSettings(({ activePlaceId }) => validActiveId(favourites, activePlaceId));
+  return useSettings(({ activePlaceId }) => validActiveId(favourites, activePlaceId) === id);
 }
 
 /** A React key that changes with the place, but not when a fix moves within its town. */
 export function usePlaceIdentity(): string {
-  const id = useActiveId();
+  const id = useSettings((settings) => settings.activePlaceId);
   return `${id}/${useActivePlace()?.name}`;
 }
 

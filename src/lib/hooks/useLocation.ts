@@ -7,7 +7,7 @@ import type { Sources } from '../sources/types';
 import { rememberFix } from '../stores/places';
 import { useSettings } from '../stores/settings';
 
-import { useActiveId } from './useActivePlace';
+import { useIsActive } from './useActivePlace';
 import { useSources } from './useSources';
 
 export const FIX_KEY = ['fix'];
@@ -22,7 +22,7 @@ async function takeFix(sources: Sources, mayAsk: boolean): Promise<Fix> {
 export function useSilentFix(): LocationProblem | undefined {
   const sources = useSources();
   const onboarded = useSettings((settings) => settings.onboarded);
-  const isFollowing = useActiveId() === CURRENT && onboarded;
+  const isFollowing = useIsActive(CURRENT) && onboarded;
   const { data } = useQuery({
     queryKey: FIX_KEY,
     queryFn: () => takeFix(sources, false),
@@ -35,7 +35,7 @@ export function useSilentFix(): LocationProblem | undefined {
 
 /** Whether a silent fix is on its way, so that the place on screen may not be where the user is. */
 export function useIsFinding(): boolean {
-  const isFollowing = useActiveId() === CURRENT;
+  const isFollowing = useIsActive(CURRENT);
   return useIsFetching({ queryKey: FIX_KEY }) > 0 && isFollowing;
 }
 
