@@ -22,6 +22,8 @@ function hoursOf(position: Coordinates, zone: Zone, now: number): WeatherHour[] 
     5 * dailyWave(localHour(time, zone), 15) +
     4 * Math.sin(Math.floor(time / HOUR) / 34 + 6 * chance(key));
 
+  // A hot place has its temperature in the afternoon, or its afternoons would be unearthly.
+  const anchor = climate.temp > 30 ? nextMidnight(now, zone) - 10 * HOUR : now;
   // The change in the weather comes over the night.
   const turn = (time: number): number =>
     (climate.tomorrow ?? 0) * shareOf(time - nextMidnight(now, zone), { min: -HOUR, max: HOUR });
@@ -43,7 +45,7 @@ function hoursOf(position: Coordinates, zone: Zone, now: number): WeatherHour[] 
 
   return hourStarts(now, zone, 0, 14).map((time) => {
     const [date, hour] = [localDate(time, zone), localHour(time, zone)];
-    const temp = tenths(climate.temp + warmth(time) - warmth(now) + turn(time));
+    const temp = tenths(climate.temp + warmth(time) - warmth(anchor) + turn(time));
     const code = codeAt(time, temp);
     const gale = (climate.gusts ?? 0) * Math.exp(-(((time - now) / (6 * HOUR)) ** 2));
     const windKmh = tenths(

@@ -18,6 +18,7 @@ export const fonts = {
 /** `maxScale` limits growth under large-text settings, most of all for what is large already. */
 export const typeScale = {
   temperature: { size: 92, line: 96, maxScale: 1.1 },
+  narrowTemperature: { size: 78, line: 84, maxScale: 1.1 },
   gauge: { size: 40, line: 46, maxScale: 1 },
   title: { size: 28, line: 34, maxScale: 1.4 },
   heading: { size: 20, line: 26, maxScale: 1.7 },

@@ -1,4 +1,4 @@
-import { inTashkent, town, userRows } from '../support/storedRows';
+import { inTashkent, town, usedPhone, userRows } from '../support/storedRows';
 
 import { expect, test } from './fixtures';
 
@@ -26,6 +26,15 @@ test('Today opens at this hour, a wet day at its rain, and the last day in view'
     await page.getByTestId('day').nth(day).click({ delay: 400 });
     await expect(shown).toBeInViewport(WHOLE);
   }
+});
+
+test('another place starts at the top, and at Now', async ({ app, page }) => {
+  await app.open(usedPhone(['Samarkand', 'Nukus'].map(town)));
+  await page.getByTestId('tomorrow').scrollIntoViewIfNeeded();
+  await page.getByTestId('day').last().scrollIntoViewIfNeeded();
+  await app.chip().click();
+  await app.button(/^Nukus/).click();
+  await expect(page.getByTestId('hour').first()).toBeInViewport(WHOLE);
 });
 
 for (const [width, height] of [

@@ -135,8 +135,8 @@ test('large system text enlarges lines and icons with the letters, in a frozen t
 
   expect(screen.getByText('14 days')).toHaveStyle({ fontSize: 30, lineHeight: 40 });
   expect(screen.getByTestId('temperature')).toHaveStyle({
-    fontSize: 92 * 1.1,
-    lineHeight: 96 * 1.1,
+    fontSize: 78 * 1.1,
+    lineHeight: 84 * 1.1,
   });
   expect(screen.getByTestId('temperature')).toHaveProp('allowFontScaling', false);
   expect(iconWidth()).toBeGreaterThan(before);

@@ -4,7 +4,7 @@ import { AirCards } from '@/components/air/AirCards';
 import { NoPlace } from '@/components/places/NoPlace';
 import { PlaceScreen } from '@/components/places/PlaceScreen';
 import { SkeletonCards } from '@/components/ui/Skeleton';
-import { useActivePlace, usePlaceIdentity } from '@/lib/hooks/useActivePlace';
+import { useActivePlace } from '@/lib/hooks/useActivePlace';
 import { useAir } from '@/lib/hooks/useAir';
 import { useForecast } from '@/lib/hooks/useForecast';
 import type { Place } from '@/lib/places/types';
@@ -14,8 +14,7 @@ const CARD_HEIGHTS = [350, 254, 280];
 
 export default function AirTab(): ReactElement {
   const place = useActivePlace();
-  const identity = usePlaceIdentity();
-  return place ? <AirAt key={identity} place={place} /> : <NoPlace />;
+  return place ? <AirAt place={place} /> : <NoPlace />;
 }
 
 function AirAt({ place }: { place: Place }): ReactElement {

@@ -4,14 +4,13 @@ import { NoPlace } from '@/components/places/NoPlace';
 import { PlaceScreen } from '@/components/places/PlaceScreen';
 import { WeatherCards } from '@/components/weather/WeatherCards';
 import { WeatherSkeleton } from '@/components/weather/WeatherSkeleton';
-import { useActivePlace, usePlaceIdentity } from '@/lib/hooks/useActivePlace';
+import { useActivePlace } from '@/lib/hooks/useActivePlace';
 import { useForecast } from '@/lib/hooks/useForecast';
 import type { Place } from '@/lib/places/types';
 
 export default function WeatherTab(): ReactElement {
   const place = useActivePlace();
-  const identity = usePlaceIdentity();
-  return place ? <WeatherAt key={identity} place={place} /> : <NoPlace />;
+  return place ? <WeatherAt place={place} /> : <NoPlace />;
 }
 
 function WeatherAt({ place }: { place: Place }): ReactElement {

@@ -42,7 +42,7 @@ export function UvCard({ moment }: { moment: ShownAirMoment }): ReactElement {
       style={[commonStyles.card, styles.line, !isCramped && commonStyles.row]}
     >
       <Icon name="sunny-outline" color="accent" />
-      <View style={[commonStyles.spread, !isCramped && commonStyles.fill]}>
+      <View style={[commonStyles.spread, styles.fromTheLeft, !isCramped && commonStyles.fill]}>
         <Text role="heading" bold>
           {t('uv.title')}
         </Text>
@@ -96,7 +96,7 @@ function SunnyCard({
 function Reading({ uv, size }: { uv: Measure; size: TypeSize }): ReactElement {
   const { t, format } = useLocale();
   return (
-    <View style={[commonStyles.spread, styles.reading]}>
+    <View style={[commonStyles.spread, styles.fromTheLeft]}>
       <Text testID="uv" size={size} bold>
         {format.whole(uv)}
       </Text>
@@ -107,5 +107,5 @@ function Reading({ uv, size }: { uv: Measure; size: TypeSize }): ReactElement {
 
 const styles = StyleSheet.create({
   line: { gap: space.sm, paddingHorizontal: space.card, paddingVertical: space.edge },
-  reading: { justifyContent: 'flex-start' },
+  fromTheLeft: { justifyContent: 'flex-start' },
 });

@@ -1,12 +1,7 @@
 import { createContext, use, useRef, type ReactElement, type ReactNode } from 'react';
-import {
-  Animated,
-  View,
-  type ScrollView,
-  type ScrollViewProps,
-  type ViewProps,
-} from 'react-native';
+import { Animated, View, type ScrollViewProps, type ViewProps } from 'react-native';
 
+import { useScrollReset } from '@/components/ui/useScrollReset';
 import { space } from '@/constants/theme';
 
 const RevealContext = createContext<(view: View) => void>(() => undefined);
@@ -15,6 +10,8 @@ interface Props extends Pick<ScrollViewProps, 'refreshControl' | 'onScroll'> {
   /** The room to leave for what lies over the top and the bottom of the screen. */
   paddingTop: number;
   paddingBottom: number;
+  /** A new one starts from the top. */
+  subject?: string;
   children: ReactNode;
 }
 
@@ -22,10 +19,11 @@ interface Props extends Pick<ScrollViewProps, 'refreshControl' | 'onScroll'> {
 export function ScrollScreen({
   paddingTop,
   paddingBottom,
+  subject,
   children,
   ...rest
 }: Props): ReactElement {
-  const scroller = useRef<ScrollView>(null);
+  const scroller = useScrollReset(subject);
   const content = useRef<View>(null);
   const height = useRef(Infinity);
 

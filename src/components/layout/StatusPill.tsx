@@ -35,7 +35,7 @@ export function StatusPill({
 
   return (
     // With less room than this beside its neighbour, the pill moves to a line of its own.
-    <View style={[styles.slot, { flexBasis: (isOffline && time ? 178 : 112) * textScale }]}>
+    <View style={[styles.slot, isOffline && data && { flexBasis: 178 * textScale }]}>
       <Pill
         label={spoken(isOffline ? offline : online, t('status.refresh'))}
         aria-busy={isFetching}
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   slot: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
   dot: { width: 7, height: 7, borderRadius: radius.round, backgroundColor: colors.muted },
   confirmed: { backgroundColor: colors.up },
-  action: { width: 16, alignItems: 'center' },
+  action: { minWidth: 20, alignItems: 'center' },
   spinner: { transform: [{ scale: 0.75 }] },
 });

@@ -48,12 +48,12 @@ export function FavouriteRow({ favourite, onPress }: Props): ReactElement {
   const name = format.placeName(favourite);
   const area = usePlaces(({ favourites }) => format.placeArea(favourite, favourites));
   const outside = weather
-    ? [format.temperature(weather.temp), conditionName(locale, weather.code)]
+    ? [format.temperature(weather.temp), age, conditionName(locale, weather.code)]
     : [];
 
   return (
     <Touchable
-      label={spoken(name, ownTime, area, ...outside, age, isActive && t('places.active'))}
+      label={spoken(name, ownTime, area, ...outside, isActive && t('places.active'))}
       testID="favourite"
       {...tap}
       style={[commonStyles.spread, styles.row]}

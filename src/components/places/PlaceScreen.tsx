@@ -16,6 +16,7 @@ import { Icon } from '@/components/ui/Icon';
 import { HAS_NATIVE_DRIVER } from '@/components/ui/nativeDriver';
 import { Text } from '@/components/ui/Text';
 import { colors, size, space } from '@/constants/theme';
+import { usePlaceIdentity } from '@/lib/hooks/useActivePlace';
 import { useLocale } from '@/lib/hooks/useLocale';
 import { usePlaceRefresh } from '@/lib/hooks/usePlaceRefresh';
 import type { PlaceQuery } from '@/lib/hooks/useSavedQuery';
@@ -35,6 +36,7 @@ export function PlaceScreen({ query, skeleton, children }: Props): ReactElement 
   const { top } = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(size.touch + 2 * space.xs);
   const [scrolled] = useState(() => new Animated.Value(0));
+  const identity = usePlaceIdentity();
   const refresh = usePlaceRefresh(query);
   // iOS adds the offset to the length of the pull, so there the spinner stays between the pills.
   const refreshControl = usePullToRefresh(refresh, top + (Platform.OS === 'ios' ? 0 : barHeight));
@@ -69,6 +71,7 @@ export function PlaceScreen({ query, skeleton, children }: Props): ReactElement 
         </View>
       </View>
       <ScrollScreen
+        subject={identity}
         paddingTop={top + barHeight}
         paddingBottom={space.gap}
         refreshControl={refreshControl}

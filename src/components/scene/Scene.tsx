@@ -24,7 +24,7 @@ const TEXT_FLOOR = 250;
 
 // These reach above that line at the sides: text keeps between them or, if enlarged, above them.
 const TALL: Skyline[] = ['tashkent', 'mountains'];
-const TALL_SIDES = { width: 66, top: 188 };
+const TALL_SIDES = { width: 58, top: 188 };
 
 /** The sky reaches up behind the header, and the ground down behind whatever follows. */
 export function Scene({

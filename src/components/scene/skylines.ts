@@ -24,12 +24,16 @@ const STEPPE: Layer[] = [
   { ink: 'near', d: 'M0 346q110-12 200-2t190-4V373H0Z' },
 ];
 
+const RIDGE = 'M0 292l36-44 30 34 22-12 46 42 44-22 36 20 44-22 28 12 52-56 52 58V373H0Z';
+
 const PEAKS: Layer[] = [
-  { ink: 'far', d: 'M0 292l36-44 30 34 22-12 46 42 44-22 36 20 44-22 22 12 52-58 58 60V373H0Z' },
+  { ink: 'far', d: RIDGE },
+  // At night the ridge is as dark as the sky, and its caps would float.
+  { ink: 'snow', opacity: 0.1, d: RIDGE },
   {
     ink: 'snow',
     opacity: 0.75,
-    d: 'M36 248l20 23-11-4-7 9-8-10-13 5ZM332 242l30 31-15-5-9 13-9-14-12 8-9-6ZM178 290l18 10-11 1-6 5-6-6-13-1Z',
+    d: 'M36 248l20 23-11-4-7 9-8-10-13 5ZM338 244l28 31-13-5-9 13-9-14-12 8-10-6ZM178 290l18 10-11 1-6 5-6-6-13-1Z',
   },
   { ink: 'near', d: 'M0 328l50-26 60 36 60-12 70 14 70-30 80 28V373H0Z' },
 ];

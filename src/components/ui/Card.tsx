@@ -6,6 +6,7 @@ import { space, type ColorName } from '@/constants/theme';
 import { commonStyles } from './commonStyles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useLayout } from './useLayout';
 
 interface Props {
   icon: IconName;
@@ -28,12 +29,13 @@ export function Card({
   flush,
   children,
 }: Props): ReactElement {
+  const { isCramped } = useLayout();
   return (
     <View role="region" aria-label={title} style={commonStyles.card}>
       <View style={[commonStyles.spread, styles.header]}>
         <View style={[commonStyles.row, styles.title]}>
           <Icon name={icon} color={iconColor} />
-          <Text role="heading" bold>
+          <Text role="heading" size={isCramped ? 'small' : 'body'} bold>
             {headline || title}
           </Text>
         </View>

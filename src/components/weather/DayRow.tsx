@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScrollIntoView } from '@/components/layout/ScrollScreen';
@@ -9,6 +9,7 @@ import { TouchableGroup } from '@/components/ui/Touchable';
 import { useLayout } from '@/components/ui/useLayout';
 import { colors, space } from '@/constants/theme';
 import { isWeekend, type IsoDate } from '@/lib/calendar';
+import { useStateAtPlace } from '@/lib/hooks/useActivePlace';
 import { useLocale } from '@/lib/hooks/useLocale';
 import type { Locale } from '@/lib/i18n/locale';
 import type { Range } from '@/lib/numbers';
@@ -49,7 +50,7 @@ function labelOf(locale: Locale, day: DaySummary, today: IsoDate): string {
 
 export function DayRow({ day, today, scale, zone }: FiguresProps & { zone: Zone }): ReactElement {
   const label = labelOf(useLocale(), day, today);
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, setOpen] = useStateAtPlace(false);
   return (
     <ScrollIntoView isEnabled={isOpen} style={[styles.day, isOpen && styles.open]}>
       <TouchableGroup
@@ -73,8 +74,10 @@ function DayFigures({ day, today, scale }: FiguresProps): ReactElement {
   const amount = shownAmount(locale, day);
   const rain = [showsChance(day) && format.percent(day.rainChance), amount]
     .filter(Boolean)
-    .join('\n');
+    .join(isCramped ? ' · ' : '\n');
   const hasGusts = !amount && isStrongGust(day.gustKmh);
+  // The same in every row, so that the bars line up. Inches are a long word in two languages.
+  const rainWidth = 7 * format.amount({ kind: 'rain', value: 8.8 }).length + space.xs;
   const figure = [styles.figure, { minWidth: (isNarrow ? 32 : 36) * textScale }];
 
   return (
@@ -88,11 +91,7 @@ function DayFigures({ day, today, scale }: FiguresProps): ReactElement {
         </Text>
       </View>
       <ConditionIcon code={day.code} />
-      <Text
-        size="caption"
-        color="rain"
-        style={!isCramped && { minWidth: (locale.unit === 'F' ? 66 : 46) * textScale }}
-      >
+      <Text size="caption" color="rain" style={!isCramped && { minWidth: rainWidth * textScale }}>
         {rain}
         {hasGusts && (
           <Text size="caption" color="gust">
@@ -101,7 +100,7 @@ function DayFigures({ day, today, scale }: FiguresProps): ReactElement {
           </Text>
         )}
       </Text>
-      <View style={[styles.range, { flexBasis: isCramped ? '100%' : 80 * textScale }]}>
+      <View style={[styles.range, { flexBasis: isCramped ? '100%' : 92 * textScale }]}>
         <Text
           color={temperatureColor(day.min, 'muted')}
           bold={isFrost(day.min)}

@@ -21,7 +21,8 @@ export function Hero({ weather, day }: { weather: Weather; day?: DayExtremes }):
   const { isNarrow, isCramped } = useLayout();
   const temperature = format.temperature(weather.temp);
   const condition = conditionName(locale, weather.code);
-  const conditionSize = condition.length > LONG_NAME ? 'lead' : 'heading';
+  const longNameSize = isNarrow ? 'body' : 'lead';
+  const conditionSize = condition.length > LONG_NAME ? longNameSize : 'heading';
   const feelsLike =
     weather.feelsLike !== null &&
     `${t('weather.feelsLike')} ${format.temperature(weather.feelsLike)}`;
@@ -31,7 +32,12 @@ export function Hero({ weather, day }: { weather: Weather; day?: DayExtremes }):
       label={[temperature, condition, feelsLike, ...(day ? highAndLow(locale, day) : [])]}
       style={styles.hero}
     >
-      <Text testID="temperature" size="temperature" color="white" style={styles.temperature}>
+      <Text
+        testID="temperature"
+        size={isNarrow ? 'narrowTemperature' : 'temperature'}
+        color="white"
+        style={styles.temperature}
+      >
         {temperature}
       </Text>
       <View style={[!isCramped && commonStyles.row, styles.condition]}>

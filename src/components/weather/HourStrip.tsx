@@ -1,8 +1,10 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLayout } from '@/components/ui/useLayout';
+import { useScrollReset } from '@/components/ui/useScrollReset';
 import { space } from '@/constants/theme';
+import { usePlaceIdentity } from '@/lib/hooks/useActivePlace';
 import { useLocale } from '@/lib/hooks/useLocale';
 import { rangeOf, shareOf, type Measure } from '@/lib/numbers';
 import type { WeatherHour } from '@/lib/weather/types';
@@ -43,7 +45,7 @@ export function HourStrip({
 }: Props): ReactElement {
   const { t } = useLocale();
   const { textScale } = useLayout();
-  const strip = useRef<ScrollView>(null);
+  const strip = useScrollReset(usePlaceIdentity());
 
   const cellWidth = Math.round(CELL_WIDTH * textScale);
   const lifts = liftsOf(hours);

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ScrollIntoView } from '@/components/layout/ScrollScreen';
@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { colors, space, type ColorName } from '@/constants/theme';
 import { dayAfter } from '@/lib/calendar';
+import { useStateAtPlace } from '@/lib/hooks/useActivePlace';
 import { useLocale } from '@/lib/hooks/useLocale';
 import { sentenceOf } from '@/lib/i18n/headline';
 import { headlineOf, type Statement } from '@/lib/weather/headline';
@@ -38,7 +39,7 @@ const ICONS: Record<Statement['kind'] | 'none', [IconName, ColorName]> = {
 
 export function HourlyCard({ outlook }: { outlook: Outlook }): ReactElement {
   const locale = useLocale();
-  const [isTomorrowOpen, setTomorrowOpen] = useState(false);
+  const [isTomorrowOpen, setTomorrowOpen] = useStateAtPlace(false);
   const { zone, today, now } = outlook;
   const hours = [now, ...hoursOn(today, outlook.hours, zone).slice(1)];
   const tomorrow = outlook.days.find(({ date }) => date === dayAfter(today));

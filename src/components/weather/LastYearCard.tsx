@@ -29,7 +29,7 @@ export function LastYearCard({
 }): ReactElement | null {
   const locale = useLocale();
   const { t, format, unit } = locale;
-  const { isCramped } = useLayout();
+  const { isNarrow, isCramped } = useLayout();
   const { lastYear, isLoading } = useLastYear(place, today.date);
   const frame = [commonStyles.card, !isCramped && styles.wide];
   // Its place is held, so that the dollar does not jump.
@@ -38,6 +38,12 @@ export function LastYearCard({
   const title = t('weather.lastYear');
   const date = format.date(lastYear.date);
   const difference = today.max === null ? null : shownDifference(today.max, lastYear.max, unit);
+
+  const caption = (
+    <Text size="caption" color="muted" style={isNarrow && styles.ownLine}>
+      {title}
+    </Text>
+  );
 
   return (
     <View role="region" aria-label={title} style={frame}>
@@ -48,12 +54,11 @@ export function LastYearCard({
           ...highAndLow(locale, lastYear),
           difference !== null && comparisonOf(locale, difference),
         ]}
-        style={[!isCramped && styles.sideBySide, styles.content]}
+        style={[commonStyles.spread, styles.content]}
       >
+        {isNarrow && caption}
         <View style={!isCramped && commonStyles.fill}>
-          <Text size="caption" color="muted">
-            {title}
-          </Text>
+          {!isNarrow && caption}
           <View style={styles.extremes}>
             <Text bold>{highAndLowArrows(locale, lastYear)}</Text>
             <Text size="caption" color="muted">
@@ -62,7 +67,7 @@ export function LastYearCard({
           </View>
         </View>
         {difference !== null && (
-          <View style={!isCramped && styles.difference}>
+          <View style={isCramped ? commonStyles.row : styles.difference}>
             {/* Alone, "+3°" would read as a temperature. */}
             <Text size="caption" color="muted">
               {t('weather.difference')}
@@ -80,8 +85,8 @@ export function LastYearCard({
 const styles = StyleSheet.create({
   // Far more than the dollar, which so gets only the room that it needs.
   wide: { flex: 100 },
-  content: { flexGrow: 1, paddingHorizontal: space.edge, paddingVertical: space.sm },
-  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  content: { flexGrow: 1, rowGap: 0, paddingHorizontal: space.edge, paddingVertical: space.sm },
+  ownLine: { width: '100%' },
   extremes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
   difference: { alignItems: 'flex-end' },
 });

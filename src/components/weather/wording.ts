@@ -2,20 +2,20 @@ import type { IconName } from '@/components/ui/Icon';
 import type { ColorName } from '@/constants/theme';
 import { compassPoint } from '@/lib/compass';
 import type { Locale } from '@/lib/i18n/locale';
+import { TRANSLATIONS } from '@/lib/i18n/translations';
 import type { Measure } from '@/lib/numbers';
 import { conditionOf } from '@/lib/weather/conditions';
 import { isFrost, isHeat, showsChance } from '@/lib/weather/thresholds';
 import type { DayExtremes, WeatherHour } from '@/lib/weather/types';
 
-export function conditionName({ t }: Locale, code: Measure): string {
-  return t(`conditions.${conditionOf(code).name}`);
+// Every hour and day needs the first two, so they skip `t`, which is far slower than a look-up.
+export function conditionName({ language }: Locale, code: Measure): string {
+  return TRANSLATIONS[language].conditions[conditionOf(code).name];
 }
 
-export function highAndLow({ t, format }: Locale, { max, min }: DayExtremes): string[] {
-  return [
-    `${t('weather.high')} ${format.temperature(max)}`,
-    `${t('weather.low')} ${format.temperature(min)}`,
-  ];
+export function highAndLow({ language, format }: Locale, { max, min }: DayExtremes): string[] {
+  const { high, low } = TRANSLATIONS[language].weather;
+  return [`${high} ${format.temperature(max)}`, `${low} ${format.temperature(min)}`];
 }
 
 /** As `↑21° ↓9°`. A screen reader gets `highAndLow` instead. */

@@ -63,6 +63,7 @@ function clauseOf(locale: Locale, statement: Statement, calendar: Calendar): str
 
 /** The capital is added here, because each language starts with another of a sentence's slots. */
 export function sentenceOf(locale: Locale, statement: Statement, calendar: Calendar): string {
-  const clause = clauseOf(locale, statement, calendar);
+  // The word joiner keeps a line from breaking inside км/ч.
+  const clause = clauseOf(locale, statement, calendar).replace('/ч', '/\u2060ч');
   return `${clause.charAt(0).toUpperCase()}${clause.slice(1).replace(/\.$/, '')}.`;
 }

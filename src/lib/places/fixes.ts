@@ -26,10 +26,19 @@ export function renamed<T extends Place>(place: T): T {
   return town ? { ...place, ...placeOfTown(town), lat, lon, source } : place;
 }
 
-export function placeOfFix(position: Coordinates): Place {
+function describe(position: Coordinates): Place {
   const town = townAt(position);
   const described = town ? placeOfTown(town) : { name: '', country: '', timezone: '' };
   return { ...described, ...position, source: 'gps' };
+}
+
+// Many components ask about the same fix, and each answer takes a search of all the towns.
+const placesOfFixes = new WeakMap<Coordinates, Place>();
+
+export function placeOfFix(position: Coordinates): Place {
+  const place = placesOfFixes.get(position) ?? describe(position);
+  placesOfFixes.set(position, place);
+  return place;
 }
 
 /** Once saved, a nameless fix is no longer the "current location", so its position names it. */

@@ -83,12 +83,18 @@ function peak(
   counts: (value: Measure) => boolean,
 ): Rule {
   return (outlook) => {
-    const tomorrow = dayAfter(outlook.today);
-    // Past the 24th hour too, or the peak named would be lower than that in tomorrow's row.
-    const hours = comingSpells(outlook, (hour) => counts(hour[field]))
-      .flatMap((spell) => spell.hours)
-      .filter(({ time }) => localDate(time, outlook.zone) <= tomorrow);
-    const top = highestBy(hours, (hour) => sign * (hour[field] ?? 0));
+    const peakOf = (hours: OutlookHour[]): OutlookHour | undefined =>
+      highestBy(hours, (hour) => (hour[field] === null ? null : sign * hour[field]));
+    const within24Hours = peakOf(soon(outlook, outlook.hours));
+    const spell = comingSpells(outlook, (hour) => counts(hour[field])).find(({ hours }) =>
+      hours.some((hour) => hour === within24Hours),
+    );
+    // Its spell may peak after the 24th hour, and the headline must not say less than tomorrow's row.
+    const top =
+      spell &&
+      peakOf(
+        spell.hours.filter(({ time }) => localDate(time, outlook.zone) <= dayAfter(outlook.today)),
+      );
     return top && { kind, time: top.time, value: top[field] };
   };
 }
