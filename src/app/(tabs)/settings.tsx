@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { Page } from '@/components/layout/Page';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { AboutSection } from '@/components/settings/AboutSection';
 import { LanguageSection } from '@/components/settings/LanguageSection';
 import { StorageSection } from '@/components/settings/StorageSection';
@@ -15,19 +16,17 @@ export default function SettingsTab(): ReactElement {
   const { t } = useLocale();
   return (
     <Page>
-      <ScrollView contentContainerStyle={[commonStyles.stack, styles.content]}>
-        <Text role="heading" size="title" bold>
-          {t('tabs.settings')}
-        </Text>
-        <LanguageSection caption={t('settings.language')} />
-        <UnitSection />
-        <StorageSection />
-        <AboutSection />
-      </ScrollView>
+      <ScrollScreen paddingTop={space.sm} paddingBottom={space.lg}>
+        <View style={commonStyles.stack}>
+          <Text role="heading" size="title" bold>
+            {t('tabs.settings')}
+          </Text>
+          <LanguageSection caption={t('settings.language')} />
+          <UnitSection />
+          <StorageSection />
+          <AboutSection />
+        </View>
+      </ScrollScreen>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingTop: space.sm, paddingBottom: space.lg },
-});

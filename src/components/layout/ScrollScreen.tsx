@@ -15,7 +15,7 @@ interface Props extends Pick<ScrollViewProps, 'refreshControl' | 'onScroll'> {
   children: ReactNode;
 }
 
-/** A scroll view from the very top of the window, in which `ScrollIntoView` works. */
+/** A scroll view in which `ScrollIntoView` works. */
 export function ScrollScreen({
   paddingTop,
   paddingBottom,
@@ -25,22 +25,19 @@ export function ScrollScreen({
 }: Props): ReactElement {
   const scroller = useScrollReset(subject);
   const content = useRef<View>(null);
-  const height = useRef(Infinity);
-
   function reveal(view: View): void {
+    const frame = scroller.current?.getNativeScrollRef()?.getBoundingClientRect();
+    if (!frame || !content.current) return;
     const { top, bottom } = view.getBoundingClientRect();
-    const scrolled = -(content.current?.getBoundingClientRect().top ?? 0);
+    const scrolled = frame.top - content.current.getBoundingClientRect().top;
     // Its top matters more than its bottom.
-    const distance = Math.min(bottom + paddingBottom - height.current, top - paddingTop);
+    const distance = Math.min(bottom + paddingBottom - frame.bottom, top - paddingTop - frame.top);
     if (distance > 0) scroller.current?.scrollTo({ y: scrolled + distance });
   }
 
   return (
     <Animated.ScrollView
       ref={scroller}
-      onLayout={({ nativeEvent }) => {
-        height.current = nativeEvent.layout.height;
-      }}
       scrollEventThrottle={16}
       showsVerticalScrollIndicator={false}
       {...rest}

@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
   content: {
     alignItems: 'center',
     justifyContent: 'flex-end',
-    minHeight: 140,
+    minHeight: 144,
   },
 });

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 
+import { ScrollIntoView } from '@/components/layout/ScrollScreen';
 import { Button } from '@/components/ui/Button';
 import { commonStyles } from '@/components/ui/commonStyles';
 import { Icon } from '@/components/ui/Icon';
@@ -9,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { space } from '@/constants/theme';
 import { useLocale } from '@/lib/hooks/useLocale';
 import { clearCachedData } from '@/lib/queries/queryPersister';
 
@@ -24,7 +26,7 @@ export function StorageSection(): ReactElement {
   useFocusEffect(useCallback(() => setStep('idle'), []));
 
   return (
-    <>
+    <ScrollIntoView isEnabled={step !== 'idle'} style={{ gap: space.gap }}>
       <Section caption={t('settings.storage')}>
         <Touchable
           label={t('settings.clear')}
@@ -45,6 +47,6 @@ export function StorageSection(): ReactElement {
         <Notice icon="checkmark-circle" color="up" text={t('settings.cleared')} />
       )}
       {step === 'failed' && <Notice text={t('settings.notCleared')} />}
-    </>
+    </ScrollIntoView>
   );
 }

@@ -133,7 +133,7 @@ export const en = {
     scope: 'Where to search',
     townName: 'Town name',
     placeName: 'Place name',
-    noTown: 'This list has Uzbekistan’s towns. Villages and places abroad are in the world search.',
+    noTown: 'This list has only Uzbekistan’s towns.',
     worldTitle: 'Search the whole world',
     worldHint: 'Type at least two letters of a name.',
     searching: 'Searching…',

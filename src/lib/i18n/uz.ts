@@ -139,8 +139,7 @@ export const uz: Translation = {
     scope: 'Qayerdan qidirish',
     townName: 'Shahar nomi',
     placeName: 'Joy nomi',
-    noTown:
-      'Bu roʻyxatda Oʻzbekiston shaharlari bor. Qishloq va xorijdagi joylarni dunyo boʻylab qidiring.',
+    noTown: 'Bu yerda faqat Oʻzbekiston shaharlari.',
     worldTitle: 'Butun dunyo boʻylab qidiring',
     worldHint: 'Nomning kamida ikki harfini yozing.',
     searching: 'Qidirilmoqda…',
