@@ -6,7 +6,7 @@ const LOCALES = ['uz', 'ru', 'en', 'en-GB'];
 
 // What people say, and the CLDR does not. Model-written.
 const EVERYDAY: Record<string, string[]> = {
-  AED: ['Dubai', 'Дубай'],
+  AED: ['Dubai', 'Дубай', 'Эмираты'],
   GBP: ['England', 'Britain', 'Англия'],
   KGS: ['Кыргызстан'],
   TRY: ['Turkey'],

@@ -55,7 +55,6 @@ export const swatches = {
   // Maroon barely shows on a card, and the worst level must not be the hardest to see.
   maroon: swatch('#7e0023', 'white', '#f0b9c4'),
   grey: swatch('#574d44', 'text'),
-  accent: swatch(colors.accent, 'ground'),
 } as const;
 
 /** The range bars' colours over −100 to 100 °C: a location of 0.5 is 0 °C, and 0.6 is 20 °C. */

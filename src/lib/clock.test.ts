@@ -29,10 +29,13 @@ test('a phone that is minutes short of midnight moves on to the new day', () => 
   expect(trueTime(midnight - 2 * MINUTE, midnight)).toBe(midnight);
 });
 
-test('a correction ends when a fast clock is set right', () => {
-  correctClock({ fetchedAt: AFTERNOON, clockError: 6 * HOUR });
-  jest.useFakeTimers({ now: AFTERNOON + 7 * HOUR });
-  expect(currentTime()).toBe(AFTERNOON + HOUR);
-  jest.setSystemTime(AFTERNOON + HOUR);
-  expect(currentTime()).toBe(AFTERNOON + HOUR);
-});
+test.each([6 * HOUR, -DAY])(
+  'a correction of %d ms ends when the clock is set right',
+  (clockError) => {
+    correctClock({ fetchedAt: AFTERNOON, clockError });
+    jest.useFakeTimers({ now: AFTERNOON + HOUR + clockError });
+    expect(currentTime()).toBe(AFTERNOON + HOUR);
+    jest.setSystemTime(AFTERNOON + HOUR);
+    expect(currentTime()).toBe(AFTERNOON + HOUR);
+  },
+);

@@ -1,4 +1,4 @@
-import { MINUTE } from './calendar';
+import { DAY, isYoungerThan, MINUTE } from './calendar';
 
 const QUARTER = 15 * MINUTE;
 
@@ -23,8 +23,10 @@ export function correctClock({ clockError, fetchedAt }: Correction = NONE): void
 /** The time as Sabo knows it: the phone's, corrected by the latest forecast. */
 export function currentTime(): number {
   const corrected = Date.now() - correction.clockError;
-  // Time does not run backwards, so the phone's clock has been set since.
-  return corrected < correction.fetchedAt ? Date.now() : corrected;
+  // Before that forecast, or a day after it, the phone's clock may well have been set since.
+  if (isYoungerThan(DAY, correction.fetchedAt, corrected)) return corrected;
+  correction = NONE;
+  return Date.now();
 }
 
 /** The likeliest true time, given that it lies within `interval` after the provider's stamp. */

@@ -31,6 +31,17 @@ export function ratesDueAt({
   return Math.max(fetchedAt + REFRESH_GAP, Date.parse(rateDate) + DAY - TASHKENT.offset);
 }
 
+/**
+ * An answer that starts before the saved one, and is behind the phone too, is an old one sent again.
+ * By their hours, because a wrong clock may have stamped the saved one.
+ */
+export function mayReplaceForecast<T extends { clockError: number; hours: { time: number }[] }>(
+  saved: T,
+  fresh: T,
+): boolean {
+  return fresh.clockError < HOUR || (fresh.hours[0]?.time ?? 0) >= (saved.hours[0]?.time ?? 0);
+}
+
 /** How long to wait after a failure. A lost signal may be back at any moment; a limit is not. */
 export function retryGap({ inARow, retryAfter }: Failure, occasion: Occasion): number {
   const growing = Math.min(2 ** inARow * MINUTE, REFRESH_GAP);

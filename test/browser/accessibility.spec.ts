@@ -46,6 +46,9 @@ async function* walk(app, page, language) {
   await app.open(usedPhone([town('Nukus')], AFTERNOON, { language }), '/air');
   await app.card(locale.uv.title).waitFor();
   yield 'a dust front';
+  await app.tab(locale.tabs.weather).click();
+  await app.card(locale.weather.lastYear).waitFor();
+  yield 'a dust storm, and last year';
 
   Object.assign(app, { isOffline: true, now: inTashkent('2026-10-14T21:12') });
   await app.open(widestData(language));

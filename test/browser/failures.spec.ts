@@ -40,7 +40,7 @@ for (const [phoneTime, trueTime, nextHour] of [
 
     await expect(page.getByTestId('hour').nth(1)).toContainText(nextHour);
     await expect(page.getByTestId('day').first()).toContainText('Today15 Oct');
-    await app.button(/^AQI 120, Sensitive/).click();
+    await app.button('Air, Sensitive groups, AQI 120').click();
     await expect(page.getByTestId('aqi')).toHaveText('120');
     await expect(app.button(new RegExp(`^Updated ${trueTime.slice(3, 7)}`))).toBeVisible();
   });

@@ -18,10 +18,20 @@ test('beside a fresh forecast, old air shows its date and stays out of the headl
   expect(screen).not.toShow(/Dust|Hazardous/);
 });
 
+test('yesterday’s answer, sent again, neither replaces today’s nor sets the clock back', async () => {
+  sources.forecast.mockResolvedValue({
+    ...sampleForecast(NUKUS, AFTERNOON - DAY),
+    clockError: DAY,
+  });
+  await launch({ rows: usedPhone([NUKUS]) });
+  expect(spokenBy('day')[0]).toMatch(/^Today, 14 Oct/);
+  expect(screen).toShow('Offline · updated 14:12');
+});
+
 test('air that is on its way says so', async () => {
   sources.air.mockImplementation(never);
   await launch({ rows: userRows([NUKUS]) });
-  expect(screen).toSay('AQI —, Loading');
+  expect(screen).toSay('Air, Loading, AQI —');
 });
 
 test('old rows in Locations are dated, and refresh one at a time while it is open', async () => {

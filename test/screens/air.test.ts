@@ -15,7 +15,7 @@ function provideAir(hour, start) {
 
 test('Weather’s chip leads to Air, and a tile to its sheet', async () => {
   await launch({ rows: userRows([town('Samarkand')]) });
-  await tap(/^AQI 120, /);
+  await tap(/^Air, .*AQI 120$/);
   expect(screen).toSay('Air quality index, US AQI, 120, Unhealthy for sensitive groups');
   expect(screen).toShow(/^Cleanest air: tomorrow/);
 
@@ -26,7 +26,7 @@ test('Weather’s chip leads to Air, and a tile to its sheet', async () => {
 
 test('in a dust front this hour leads, on both tabs, and the AQI keeps its own level', async () => {
   await launch({ rows: userRows([town('Nukus')]) });
-  await tap(/^Now \d+, Hazardous/);
+  await tap(/^Air, Hazardous, Now \d+/);
   expect(screen).toSay(/^Air quality index, right now, \d+, Hazardous/);
   expect(screen).toSay(/^US AQI, over 24 hours, 6\d, Moderate/);
   expect(screen).toShow('Mainly dust');

@@ -133,7 +133,7 @@ test('large system text enlarges lines and icons with the letters, in a frozen t
   act(() => Dimensions.set({ window: { ...window, fontScale: 2 } }));
   await tap('Weather');
 
-  expect(screen.getByText('14 days')).toHaveStyle({ fontSize: 30, lineHeight: 40 });
+  expect(screen.getByText('Today')).toHaveStyle({ fontSize: 30, lineHeight: 40 });
   expect(screen.getByTestId('temperature')).toHaveStyle({
     fontSize: 78 * 1.1,
     lineHeight: 84 * 1.1,

@@ -17,7 +17,7 @@ interface Props {
 export function AdviceRow({ icon, color = 'accent', children }: Props): ReactElement {
   const { isCramped } = useLayout();
   return (
-    <View style={[commonStyles.ruled, !isCramped && commonStyles.row, styles.remark]}>
+    <View style={[commonStyles.ruled, !isCramped && commonStyles.row, styles.row]}>
       <Icon name={icon} size={20} color={color} />
       <Text>{children}</Text>
     </View>
@@ -25,5 +25,5 @@ export function AdviceRow({ icon, color = 'accent', children }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  remark: { columnGap: space.edge },
+  row: { columnGap: space.edge },
 });

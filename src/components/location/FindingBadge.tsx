@@ -4,6 +4,7 @@ import { useDebounce } from 'use-debounce';
 
 import { commonStyles } from '@/components/ui/commonStyles';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { colors, radius, space } from '@/constants/theme';
 import { useLocale } from '@/lib/hooks/useLocale';
 import { useIsFinding } from '@/lib/hooks/useLocation';
@@ -16,6 +17,7 @@ export function FindingBadge(): ReactElement | null {
   const { t } = useLocale();
   const isFinding = useIsFinding();
   const [isSlow] = useDebounce(isFinding, SLOW_FIX);
+  useAnnouncement(isFinding && isSlow && t('location.locating'));
   if (!isFinding || !isSlow) return null;
 
   return (

@@ -10,12 +10,14 @@ import { conditionName } from '@/components/weather/wording';
 import { space } from '@/constants/theme';
 import { isOld } from '@/lib/freshness';
 import { useIsActive } from '@/lib/hooks/useActivePlace';
+import { useSavedAirMoment } from '@/lib/hooks/useAir';
 import { useClock } from '@/lib/hooks/useClock';
 import { useSavedForecast, useWeatherMoment } from '@/lib/hooks/useForecast';
 import { useLocale } from '@/lib/hooks/useLocale';
 import type { Favourite } from '@/lib/places/types';
 import { usePlaces } from '@/lib/stores/places';
 import { weatherNow } from '@/lib/weather/moment';
+import { withAir } from '@/lib/weather/outlook';
 import { localDate, localTime, TASHKENT } from '@/lib/zone';
 
 import { PlaceName } from './PlaceName';
@@ -33,7 +35,8 @@ export function FavouriteRow({ favourite, onPress }: Props): ReactElement {
   const { t, format } = locale;
   const forecast = useSavedForecast(favourite);
   const moment = useWeatherMoment(forecast);
-  const weather = moment && weatherNow(moment);
+  const air = useSavedAirMoment(favourite, forecast);
+  const weather = moment && withAir(weatherNow(moment), air);
   const zone = forecast?.zone ?? TASHKENT;
   const ownTime = useClock(
     (now) => localTime(now, zone) !== localTime(now, TASHKENT) && localTime(now, zone),

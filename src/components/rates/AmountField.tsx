@@ -8,7 +8,10 @@ import { useLayout } from '@/components/ui/useLayout';
 import { colors, size, space } from '@/constants/theme';
 import { fonts, typeScale } from '@/constants/typography';
 import { useLocale } from '@/lib/hooks/useLocale';
+import { TRANSLATIONS } from '@/lib/i18n/translations';
+import { caretBefore } from '@/lib/rates/entry';
 
+import { caretOf } from './caretOf';
 import { Flag } from './Flag';
 
 // Of the font's size, for digits with their marks.
@@ -26,11 +29,14 @@ interface Props extends Pick<TextInputProps, 'autoFocus'> {
 }
 
 export function AmountField({ code, name, ...field }: Props): ReactElement {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const { isNarrow, isCramped, iconScale } = useLayout();
   const input = useRef<TextInput>(null);
   const [isFocused, setFocused] = useState(false);
   const [width, setWidth] = useState(Infinity);
+  // Regrouping would throw the caret to the end, and the next digit with it.
+  const [afterCaret, setAfterCaret] = useState('');
+  const caret = caretBefore(afterCaret, field.value, TRANSLATIONS[language].notation);
   const { length } = field.value || field.placeholder;
   const hasFlag = !isCramped && !(isNarrow && length > LONG_AMOUNT);
   // An amount shrinks rather than lose a digit.
@@ -56,6 +62,9 @@ export function AmountField({ code, name, ...field }: Props): ReactElement {
         allowFontScaling={false}
         placeholderTextColor={colors.faint}
         selectionColor={colors.accent}
+        selection={afterCaret ? { start: caret, end: caret } : undefined}
+        onChange={(event) => setAfterCaret(event.nativeEvent.text.slice(caretOf(event)))}
+        onSelectionChange={() => setAfterCaret('')}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}

@@ -42,7 +42,9 @@ export function Converter({ rate, date }: { rate: Rate; date: IsoDate }): ReactE
     const entry = editEntry(side === typedSide ? typed : other, text, notation);
     if (typeof entry === 'string') return setRefusal(entry);
     if (isTooLarge(entryValue(entry) ?? 0, side, rate)) return setRefusal('tooLarge');
-    setRefusal(undefined);
+    // A refusal stays until something is deleted, so that `1e9` is not silently 19.
+    if (side !== typedSide || text.length <= entryText(typed, notation).length)
+      setRefusal(undefined);
     setTypedSide(side);
     setTyped(entry);
   }

@@ -1,10 +1,11 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { useLayout } from './useLayout';
 
 interface Props {
@@ -19,13 +20,10 @@ interface Props {
 /** Stands in the place of content that is not there. */
 export function EmptyState({ icon, title, text, children }: Props): ReactElement {
   const { isCramped } = useLayout();
-  // Phones do not announce a status by its role, as browsers do.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
-    <View style={styles.message}>
+    <View style={styles.frame}>
       <View role="status" style={styles.words}>
         {icon && <Icon name={icon} size={44} color="accent" />}
         <Text size="heading" bold centered style={!isCramped && styles.title}>
@@ -41,7 +39,7 @@ export function EmptyState({ icon, title, text, children }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  message: { gap: space.gap, paddingHorizontal: space.edge, paddingVertical: space.lg },
+  frame: { gap: space.gap, paddingHorizontal: space.edge, paddingVertical: space.lg },
   title: { paddingHorizontal: space.xl },
   words: {
     alignItems: 'center',

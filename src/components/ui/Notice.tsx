@@ -1,11 +1,12 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, space, type ColorName } from '@/constants/theme';
 
 import { commonStyles } from './commonStyles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { useLayout } from './useLayout';
 
 interface Props {
@@ -27,13 +28,10 @@ export function Notice({
   children,
 }: Props): ReactElement {
   const { isCramped } = useLayout();
-  // Phones do not announce an alert by its role, as browsers do.
-  useEffect(() => {
-    if (!title) AccessibilityInfo.announceForAccessibility(text);
-  }, [title, text]);
+  useAnnouncement(!title && text);
 
   return (
-    <View style={[commonStyles.card, styles.note]}>
+    <View style={[commonStyles.card, styles.notice]}>
       <View role="alert" style={commonStyles.row}>
         {!isCramped && <Icon name={icon} size={22} color={color} />}
         <View style={commonStyles.fill}>
@@ -51,5 +49,5 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  note: { gap: space.gap, padding: space.gap, borderColor: colors.glassEdge },
+  notice: { gap: space.gap, padding: space.gap, borderColor: colors.glassEdge },
 });

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Animated, Easing, type ViewProps } from 'react-native';
 
 import { HAS_NATIVE_DRIVER } from './nativeDriver';
@@ -35,8 +35,12 @@ type Trigger = string | boolean;
 export function useEntrance(duration: number, trigger: Trigger = true): Animated.Value {
   const [progress] = useState(() => new Animated.Value(trigger ? 0 : 1));
 
+  // A frozen tab runs its layout effects again when it returns.
+  const played = useRef<Trigger>(false);
+
   useLayoutEffect(() => {
-    if (!trigger) return;
+    if (!trigger || trigger === played.current) return;
+    played.current = trigger;
     progress.setValue(0);
     easeTo(progress, 1, duration).start();
   }, [progress, duration, trigger]);

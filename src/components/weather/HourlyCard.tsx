@@ -9,8 +9,9 @@ import { dayAfter } from '@/lib/calendar';
 import { useStateAtPlace } from '@/lib/hooks/useActivePlace';
 import { useLocale } from '@/lib/hooks/useLocale';
 import { sentenceOf } from '@/lib/i18n/headline';
-import { headlineOf, type Statement } from '@/lib/weather/headline';
+import { headlineOf } from '@/lib/weather/headline';
 import type { Outlook } from '@/lib/weather/outlook';
+import type { Statement } from '@/lib/weather/statements';
 import { hoursOn } from '@/lib/zone';
 
 import { DayDetails } from './DayDetails';
@@ -21,12 +22,15 @@ const ICONS: Record<Statement['kind'] | 'none', [IconName, ColorName]> = {
   ice: ['warning-outline', 'offline'],
   thunder: ['umbrella-outline', 'offline'],
   dust: ['warning-outline', 'offline'],
+  dustStorm: ['warning-outline', 'offline'],
   smog: ['warning-outline', 'offline'],
   gusts: ['weather-wind', 'gust'],
   rain: ['umbrella-outline', 'rain'],
   rainPossible: ['umbrella-outline', 'rain'],
   snow: ['snow-outline', 'rain'],
   snowPossible: ['snow-outline', 'rain'],
+  sleet: ['snow-outline', 'rain'],
+  sleetPossible: ['snow-outline', 'rain'],
   heat: ['thermometer-outline', 'heat'],
   cold: ['thermometer-outline', 'frost'],
   frost: ['thermometer-outline', 'frost'],

@@ -57,7 +57,7 @@ export function LastYearCard({
         style={[commonStyles.spread, styles.content]}
       >
         {isNarrow && caption}
-        <View style={!isCramped && commonStyles.fill}>
+        <View style={isCramped ? styles.ownLine : commonStyles.fill}>
           {!isNarrow && caption}
           <View style={styles.extremes}>
             <Text bold>{highAndLowArrows(locale, lastYear)}</Text>

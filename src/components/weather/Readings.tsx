@@ -70,7 +70,7 @@ function AirChip({ air: { moment, oldSince, isLoading } }: { air: AirBeside }): 
 
   return (
     <Touchable
-      label={spoken(value, caption)}
+      label={spoken(t('tabs.air'), caption, value)}
       testID="air-chip"
       onPress={() => router.navigate('/air')}
       style={[styles.chip, isFilled && painted(swatch)]}

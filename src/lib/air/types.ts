@@ -3,7 +3,7 @@ import type { Zone } from '../zone';
 
 export const POLLUTANTS = ['pm25', 'pm10', 'dust', 'co', 'no2', 'so2', 'o3'] as const;
 export const PARTICLES = ['pm25', 'pm10'] as const;
-export const GASES = ['o3', 'no2', 'so2', 'co'] as const;
+const GASES = ['o3', 'no2', 'so2', 'co'] as const;
 
 /** The pollutants with an official index, in the order that breaks a tie for the main one. */
 export const INDEXED_POLLUTANTS = [...PARTICLES, ...GASES] as const;

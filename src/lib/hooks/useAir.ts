@@ -1,9 +1,12 @@
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+
 import { lastStoredAirHour, nearestHour } from '../air/moment';
 import type { AirMoment, AirSeries } from '../air/types';
 import { isOld } from '../freshness';
 import { isSamePlace } from '../places/coordinates';
 import type { Place } from '../places/types';
 import { savedQueryOptions } from '../queries/options';
+import type { Sources } from '../sources/types';
 import type { Forecast } from '../weather/types';
 
 import { useClock } from './useClock';
@@ -14,11 +17,27 @@ export interface ShownAirMoment extends AirMoment {
   isOutOfDate: boolean;
 }
 
+function airQuery(sources: Sources, place: Place): UseQueryOptions<AirSeries> {
+  return savedQueryOptions('air', (signal) => sources.air(place, signal), place);
+}
+
 export function useAir(place: Place): PlaceQuery<AirSeries> {
   const sources = useSources();
-  return usePlaceQuery(place, (at) =>
-    savedQueryOptions('air', (signal) => sources.air(at, signal), at),
-  );
+  return usePlaceQuery(place, (at) => airQuery(sources, at));
+}
+
+function isBehind(series: AirSeries, { fetchedAt }: Forecast): boolean {
+  return series.fetchedAt < fetchedAt && isOld(series, fetchedAt);
+}
+
+/** The present hour of the saved air, unless it is much older than the forecast. Never fetches. */
+export function useSavedAirMoment(
+  place: Place,
+  forecast: Forecast | undefined,
+): AirMoment | undefined {
+  const { data } = useQuery({ ...airQuery(useSources(), place), enabled: false });
+  const moment = useAirMoment(data && forecast && !isBehind(data, forecast) ? data : undefined);
+  return moment?.isOutOfDate ? undefined : moment;
 }
 
 /** The hour nearest to now or, once the clock has left the series, its last one. */
@@ -44,11 +63,9 @@ export function useAirBeside(place: Place, forecast: Forecast): AirBeside {
   const series = isSamePlace(query.place, place) ? query.data : undefined;
   const shown = useAirMoment(series);
   const moment = shown?.isOutOfDate ? undefined : shown;
-  const isBehind =
-    series && series.fetchedAt < forecast.fetchedAt && isOld(series, forecast.fetchedAt);
   return {
     moment,
-    oldSince: isBehind ? series.fetchedAt : undefined,
+    oldSince: series && isBehind(series, forecast) ? series.fetchedAt : undefined,
     isLoading: !moment && !query.isOffline,
   };
 }

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { correctClock, currentTime } from '../clock';
+import { currentTime } from '../clock';
 import { isOld } from '../freshness';
 import type { Place } from '../places/types';
 import { savedQueryOptions } from '../queries/options';
@@ -15,12 +15,7 @@ import { useIsOnline, usePlaceQuery, type PlaceQuery } from './useSavedQuery';
 import { useSources } from './useSources';
 
 function forecastQuery(sources: Sources, place: Place): UseQueryOptions<Forecast> {
-  async function fetch(signal: AbortSignal): Promise<Forecast> {
-    const forecast = await sources.forecast(place, signal);
-    correctClock(forecast);
-    return forecast;
-  }
-  return savedQueryOptions('forecast', fetch, place);
+  return savedQueryOptions('forecast', (signal) => sources.forecast(place, signal), place);
 }
 
 export function useForecast(place: Place): PlaceQuery<Forecast> {
@@ -49,11 +44,12 @@ export function useRenewOldForecasts(places: Place[]): void {
       for (const place of places) {
         const options = forecastQuery(sources, place);
         const saved = queryClient.getQueryData<Forecast>(options.queryKey);
-        if (isWanted && (!saved || isOld(saved, currentTime())))
-          await queryClient.fetchQuery(options);
+        if (isWanted && (!saved || isOld(saved, currentTime()))) {
+          await queryClient.fetchQuery({ ...options, retry: 1 });
+        }
       }
     }
-    // The first failure ends it, and the remaining rows keep their dates.
+    // Two failures in a row end it, and the remaining rows keep their dates.
     renew().catch(() => undefined);
     return () => {
       isWanted = false;

@@ -205,7 +205,8 @@ export const en = {
     thunderstorm: 'Thunderstorm',
     hailstorm: 'Thunderstorm with hail',
     unknown: 'No data',
-    dust: 'Dust storm',
+    dust: 'Dust',
+    dustStorm: 'Dust storm',
   },
   air: {
     index: 'Air quality index',
@@ -431,6 +432,9 @@ export const en = {
       snowPossible: 'snow possible',
       fog: 'fog',
       sun: 'very strong sun',
+      dustStorm: 'dust storm',
+      sleet: 'rain and snow',
+      sleetPossible: 'rain and snow possible',
     },
     spell: {
       now: {
@@ -476,6 +480,7 @@ export const en = {
     dryUntilTomorrow: 'dry until {{time}} tomorrow',
     dryUntil: 'dry {{untilDay}}',
     dryWeek: 'no rain for the next 7 days',
+    nextNight: 'tomorrow night',
   },
 } as const;
 

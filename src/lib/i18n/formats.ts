@@ -9,7 +9,7 @@ import { localDate, localTime, type Zone } from '../zone';
 import { placeArea, placeName } from './placeNames';
 import { TRANSLATIONS } from './translations';
 
-export const MISSING = '—';
+const MISSING = '—';
 
 const PER_INCH = { rain: 25.4, snow: 2.54 };
 

@@ -1,6 +1,6 @@
 import { dayAfter, type IsoDate } from '../calendar';
 import { partOfDay } from '../weather/day';
-import type { SpellStatement, Statement } from '../weather/headline';
+import type { SpellStatement, Statement } from '../weather/statements';
 import { shownDifference } from '../weather/units';
 import { localDate, localEndTime, localTime, type Zone } from '../zone';
 
@@ -9,6 +9,7 @@ import type { Locale } from './locale';
 interface Calendar {
   zone: Zone;
   today: IsoDate;
+  now: { time: number };
 }
 
 function endOf(firstDay: IsoDate, lastDay: IsoDate): 'sameDay' | 'nextDay' | 'later' {
@@ -45,6 +46,15 @@ function dryClause(
     : t('headline.dryUntil', { untilDay: format.weekday(date, 'until') });
 }
 
+function whenOf({ t }: Locale, time: number, { zone, today, now }: Calendar): string {
+  const day = localDate(time, zone) === today ? 'today' : 'tomorrow';
+  const part = partOfDay(time, zone);
+  // In the small hours, "tonight" is the night under way.
+  const isNextNight =
+    day === 'tomorrow' && part === 'night' && partOfDay(now.time, zone) === 'night';
+  return t(isNextNight ? 'headline.nextNight' : `headline.when.${day}.${part}`);
+}
+
 function clauseOf(locale: Locale, statement: Statement, calendar: Calendar): string {
   const { t, format, unit } = locale;
   if ('span' in statement) return spellClause(locale, statement, calendar);
@@ -54,10 +64,9 @@ function clauseOf(locale: Locale, statement: Statement, calendar: Calendar): str
     return t(rise > 0 ? 'headline.warmer' : 'headline.colder', { degrees: Math.abs(rise) });
   }
   const { kind, time, value } = statement;
-  const day = localDate(time, calendar.zone) === calendar.today ? 'today' : 'tomorrow';
   return t(`headline.${kind}`, {
     value: kind === 'gusts' ? format.wind(value) : format.temperature(value),
-    when: t(`headline.when.${day}.${partOfDay(time, calendar.zone)}`),
+    when: whenOf(locale, time, calendar),
   });
 }
 

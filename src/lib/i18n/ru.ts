@@ -227,7 +227,8 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
     thunderstorm: 'Гроза',
     hailstorm: 'Гроза с градом',
     unknown: 'Нет данных',
-    dust: 'Пыльная буря',
+    dust: 'Пыльная мгла',
+    dustStorm: 'Пыльная буря',
   },
   air: {
     index: 'Индекс качества воздуха',
@@ -275,7 +276,7 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
       hourly: 'Сейчас',
     },
     thisHour: 'в этот час',
-    worsens: '{{level}} с {{time}}',
+    worsens: 'С\u00a0{{time}} воздух ухудшится: «{{level}}»',
     eases: {
       today: 'К {{time}} станет лучше',
       tomorrow: 'Завтра к {{time}} станет лучше',
@@ -339,7 +340,7 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
     takeCare:
       'Около полудня держитесь в тени. Пригодятся закрытая одежда, головной убор и солнцезащитный крем.',
     stayIn:
-      'Около полудня оставайтесь в помещении. Тень, закрытая одежда, головной убор и солнцезащитный крем обязательны.',
+      'Около полудня оставайтесь в помещении. На улице держитесь в тени; обязательны закрытая одежда, головной убор и солнцезащитный крем.',
     levels: {
       low: 'Низкий',
       moderate: 'Умеренный',
@@ -416,7 +417,7 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
     goOut: 'Хорошее время для прогулки.',
     asUsual: 'Большинству можно гулять как обычно.',
     winterSmog:
-      'Расчёт может не заметить зимний смог. Если стоит дымка или пахнет дымом, лучше меньше бывать на улице.',
+      'Прогноз может не учитывать зимний смог. Если стоит дымка или пахнет дымом, лучше меньше бывать на улице.',
     goEasy: 'Лучше меньше бывать на улице и чаще отдыхать.',
     putOff: 'Отложите спорт и тяжёлую работу на улице.',
     stayIn: 'По возможности не выходите на улицу.',
@@ -448,7 +449,7 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
     what: {
       ice: 'ледяной дождь',
       thunder: 'дождь с грозой',
-      dust: 'пыльная буря',
+      dust: 'пыльная мгла',
       smog: 'воздух сильно загрязнён',
       rain: 'дождь',
       rainPossible: 'возможен дождь',
@@ -456,12 +457,15 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
       snowPossible: 'возможен снег',
       fog: 'туман',
       sun: 'очень активное солнце',
+      dustStorm: 'пыльная буря',
+      sleet: 'дождь и снег',
+      sleetPossible: 'возможны дождь и снег',
     },
     spell: {
       now: {
         open: 'сейчас {{what}}',
         sameDay: '{{what}} до\u00a0{{to}}',
-        nextDay: '{{what}} до\u00a0{{to}} завтра',
+        nextDay: '{{what}} до завтра, до\u00a0{{to}}',
         later: '{{what}} {{untilDay}}',
       },
       today: {
@@ -474,7 +478,7 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
         open: 'завтра {{what}} с\u00a0{{from}}',
         sameDay: 'завтра {{what}} с\u00a0{{from}} до\u00a0{{to}}',
         nextDay: '{{what}} с\u00a0{{from}} завтра до\u00a0{{to}} послезавтра',
-        later: '{{what}} с\u00a0{{from}} завтра и {{untilDay}}',
+        later: 'завтра с\u00a0{{from}} {{what}}, {{untilDay}}',
       },
     },
     withAmount: '{{spell}}, {{amount}}',
@@ -498,8 +502,9 @@ export const ru: Translation<'one' | 'few' | 'many' | 'other'> = {
     frost: '{{when}} заморозки до\u00a0{{value}}',
     warmer: 'завтра днём на {{degrees}}° теплее',
     colder: 'завтра днём на {{degrees}}° холоднее',
-    dryUntilTomorrow: 'без осадков до\u00a0{{time}} завтра',
+    dryUntilTomorrow: 'осадки начнутся завтра в\u00a0{{time}}',
     dryUntil: '{{untilDay}} без осадков',
     dryWeek: 'ближайшие 7 дней без осадков',
+    nextNight: 'следующей ночью',
   },
 };

@@ -19,6 +19,7 @@ export function savedQueryOptions<Kind extends SavedKind>(
       if (saved && SAVED_QUERIES[kind].mayReplace?.(saved, fresh) === false) {
         throw new Error('The answer is worse than the saved one');
       }
+      SAVED_QUERIES[kind].onAccepted?.(fresh);
       return fresh;
     },
     staleTime: (query) => (isDue(query, 'screenOpened') ? 0 : Infinity),

@@ -1,7 +1,8 @@
 import type { QueryKey } from '@tanstack/react-query';
 
 import type { AirSeries } from '../air/types';
-import { ratesDueAt, seriesDueAt } from '../freshness';
+import { correctClock } from '../clock';
+import { mayReplaceForecast, ratesDueAt, seriesDueAt } from '../freshness';
 import { placeKey } from '../places/coordinates';
 import type { Coordinates } from '../places/types';
 import { mayReplaceRates } from '../rates/succession';
@@ -29,6 +30,7 @@ export interface Declaration<T = SavedData[SavedKind]> {
   refreshesOnOpen?: boolean;
   /** An answer that may not replace the saved one counts as a failure. */
   mayReplace?(saved: T, fresh: T): boolean;
+  onAccepted?(fresh: T): void;
 }
 
 /** Every query that is kept on the device. */
@@ -38,6 +40,8 @@ export const SAVED_QUERIES: { [Kind in SavedKind]: Declaration<SavedData[Kind]> 
     format: FORECAST_FORMAT,
     dueAt: seriesDueAt,
     refreshesOnOpen: true,
+    mayReplace: mayReplaceForecast,
+    onAccepted: correctClock,
   },
   air: { isPerPlace: true, format: AIR_FORMAT, dueAt: seriesDueAt, refreshesOnOpen: true },
   // Due at once: its hook enables it only while the saved date is not the one wanted.

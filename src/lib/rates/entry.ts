@@ -9,7 +9,7 @@ export interface Notation {
 /** An amount as far as it has been typed. */
 export interface Entry {
   whole: string;
-  /** The decimal mark, once there is one. */
+  /** The decimal mark as it was typed, once there is one. */
   mark: string;
   decimals: string;
 }
@@ -18,8 +18,8 @@ export type Refusal = 'notANumber' | 'tooPrecise' | 'tooLarge';
 
 export const EMPTY_ENTRY: Entry = { whole: '', mark: '', decimals: '' };
 
-export function entryText({ whole, mark, decimals }: Entry, { thousandsMark }: Notation): string {
-  return groupDigits(whole, thousandsMark) + mark + decimals;
+export function entryText({ whole, mark, decimals }: Entry, notation: Notation): string {
+  return groupDigits(whole, notation.thousandsMark) + (mark && notation.decimalMark) + decimals;
 }
 
 /** Null until there is a digit. */
@@ -40,10 +40,11 @@ function afterOneKey(before: Entry, text: string, notation: Notation): string | 
   const at = [...longer].findIndex((character, position) => character !== shorter[position]);
   if (at < 0 || longer.slice(0, at) + longer.slice(at + 1) !== shorter) return undefined;
 
-  const wholeLength = shown.length - before.mark.length - before.decimals.length;
-  const keys = [...shown].map((key, position) =>
-    position < wholeLength && key === notation.thousandsMark ? '' : key,
-  );
+  const keys = [
+    ...[...groupDigits(before.whole, ' ')].map((key) => key.trim()),
+    ...before.mark,
+    ...before.decimals,
+  ];
   if (longer === text) keys.splice(at, 0, text.charAt(at).trim());
   else keys.splice(at, 1);
   return keys.join('');
@@ -55,6 +56,12 @@ function ungrouped(text: string): string {
   if (/^[1-9]\d{0,2}(,\d{3})+(,\d{3}|\.\d*)$/.test(text)) return text.replace(/,/g, '');
   if (/^[1-9]\d{0,2}(\.\d{3})+(\.\d{3}|,\d*)$/.test(text)) return text.replace(/\./g, '');
   return text;
+}
+
+/** Where the caret belongs in a regrouped text, given what stood after it before. */
+export function caretBefore(rest: string, text: string, { thousandsMark }: Notation): number {
+  const count = (part: string): number => part.replaceAll(thousandsMark, '').length;
+  return [...text, ''].findIndex((_, position) => count(text.slice(position)) <= count(rest));
 }
 
 /** Reads a field's new text. A comma or a point starts the decimals, since keypads have only one. */
@@ -70,5 +77,5 @@ export function editEntry(before: Entry, text: string, notation: Notation): Entr
   if (mayGroup && decimals.length === 3 && Number(whole) > 0)
     return { ...EMPTY_ENTRY, whole: whole + decimals };
   if (decimals.length > 2) return 'tooPrecise';
-  return { whole, mark: mayGroup ? mark : mark && notation.decimalMark, decimals };
+  return { whole, mark, decimals };
 }

@@ -35,7 +35,10 @@ test.each(['zzz', 'يورو'])('“%s” finds nothing', (query) => {
 test.each([
   ['dollar', 'USD'],
   ['рубль', 'RUB'],
-  ['rouble', 'RUB'],
+  ['roubles', 'RUB'],
+  ['30,000 рублей', 'RUB'],
+  ['100$', 'USD'],
+  ['лиры', 'TRY'],
 ])('“%s” puts %s first', (query, code) => {
   expect(findRates(inListOrder(rows), query)[0].code).toBe(code);
 });

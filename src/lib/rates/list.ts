@@ -26,9 +26,16 @@ const filter = createFilter<Rate>(({ code, nameUz, nameRu, nameEn }) => ({
   hints: (currencyNames as Record<string, string[]>)[code] ?? [],
 }));
 
+const SIGNS: Record<string, string> = { $: 'USD', '€': 'EUR', '£': 'GBP', '₽': 'RUB' };
+
 /** Null for a blank query. An amount, as in `10 IDR`, is passed over. */
 export function findRates(rates: Rate[], query: string): Rate[] | null {
-  return filter(rates, query.replace(/^[\d\s]+/, ''));
+  const words = query.replace(/\d[\d.,]*/g, ' ').replace(/[$€£₽]/g, (sign) => ` ${SIGNS[sign]} `);
+  const matches = filter(rates, words);
+  // Failing that, without the endings of `euros` or `рублей`.
+  return matches?.length === 0
+    ? filter(rates, words.replace(/(\S{3,}?)\S{1,2}(?=\s|$)/g, '$1'))
+    : matches;
 }
 
 export function directionOf({ diff }: Rate): Direction {

@@ -4,9 +4,9 @@ import type { RateSet } from './types';
 
 const WEEK = 7 * DAY;
 
-// The bank may date a list a few days ahead, over a holiday.
+// The bank has dated Friday's list for Monday.
 function isMisdated({ rateDate }: RateSet, now: number): boolean {
-  return Date.parse(rateDate) > now + WEEK;
+  return Date.parse(rateDate) > now + 3 * DAY;
 }
 
 /** False for a list that is older than the saved one, dated far ahead, or only a part of one. */

@@ -72,6 +72,7 @@ describe('the forecast', () => {
   test.each([
     ['Most temperatures are missing', ({ hourly }) => hourly.temperature_2m.fill(null)],
     ['Most temperatures are missing', ({ daily }) => daily.temperature_2m_max.fill(null)],
+    ['Most temperatures are missing', ({ hourly }) => hourly.temperature_2m.fill(null, 0, 48)],
     ['The hours do not cover the present', ({ current }) => (current.time += 20 * 86_400)],
   ])('fails when it is useless: %s', async (reason, change) => {
     provideWith(change);

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { nearestHour } from '../air/moment';
+import { hoursAround, nearestHour } from '../air/moment';
 import type { AirHour, AirSeries } from '../air/types';
 import { HOUR } from '../calendar';
 import { currentTime } from '../clock';
@@ -85,14 +85,16 @@ export async function fetchAir(position: Coordinates, signal?: AbortSignal): Pro
   const answer = v.parse(Answer, await getJson(URL, params, signal));
   const fetchedAt = currentTime();
   const hours = hoursOf(answer.hourly);
+  const air = { fetchedAt, zone: zoneOf(answer, fetchedAt, answer.hourly.time), hours };
+  const hour = nearestHour(air, fetchedAt);
+  if (!hour) throw new Error('The hours with values do not cover the present');
+  const comingDay = hoursAround({ ...air, hour }, 0, 23);
   if (
     !isMostlyPresent(
-      hours.map(({ aqi, concentration }) => aqi ?? concentration.pm25 ?? concentration.pm10),
+      comingDay.map(({ aqi, concentration }) => aqi ?? concentration.pm25 ?? concentration.pm10),
     )
   ) {
-    throw new Error('Most hours have neither an AQI nor particles');
+    throw new Error('Most of the next 24 hours have neither an AQI nor particles');
   }
-  const air = { fetchedAt, zone: zoneOf(answer, fetchedAt, answer.hourly.time), hours };
-  if (!nearestHour(air, fetchedAt)) throw new Error('The hours do not cover the present');
   return air;
 }

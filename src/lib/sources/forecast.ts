@@ -170,14 +170,15 @@ export async function fetchForecast(
     : currentTime();
   const [hours, days] = [hoursOf(answer), daysOf(answer)];
 
+  const present = hours.findIndex(({ time }) => isYoungerThan(HOUR, time, fetchedAt));
+  if (present < 0) throw new Error('The hours do not cover the present');
+  const temperatures = hours.map(({ temp }) => temp);
   if (
-    !isMostlyPresent(hours.map(({ temp }) => temp)) ||
-    !isMostlyPresent(days.map(({ max }) => max))
+    ![temperatures, temperatures.slice(present, present + 24), days.map(({ max }) => max)].every(
+      isMostlyPresent,
+    )
   ) {
     throw new Error('Most temperatures are missing');
-  }
-  if (!hours.some(({ time }) => isYoungerThan(HOUR, time, fetchedAt))) {
-    throw new Error('The hours do not cover the present');
   }
   return {
     fetchedAt,

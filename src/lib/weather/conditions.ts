@@ -2,8 +2,9 @@ import { isPresent, type Measure } from '../numbers';
 
 export const OVERCAST = 3;
 
-/** The WMO's code for dust in the air. The provider never sends it: it comes from the air data. */
+// The provider never sends these two: they come from the air data.
 export const DUST = 6;
+export const DUST_STORM = 31;
 
 const LIGHT_DRIZZLE = 51;
 
@@ -14,6 +15,7 @@ const CONDITIONS = {
   2: ['partlyCloudy', 'partlyCloudy'],
   3: ['overcast', 'overcast'],
   6: ['dust', 'dust'],
+  31: ['dustStorm', 'dust'],
   45: ['fog', 'fog'],
   48: ['rimeFog', 'fog'],
   51: ['lightDrizzle', 'drizzle'],

@@ -37,9 +37,11 @@ function total(amounts: Measure[]): number {
 
 /** Null when nothing is known to fall, so that no amount is ever shown as 0. */
 export function amountOf(hours: WeatherHour[]): Amount | null {
-  const snow = fallOf(gravestWetCode(hours)) === 'snow' && total(hours.map(({ snowCm }) => snowCm));
   const rain = total(hours.map(({ rainMm }) => rainMm));
-  if (snow) return { kind: 'snow', value: snow };
+  const snow = total(hours.map(({ snowCm }) => snowCm));
+  const melted = total(hours.map(({ code, rainMm }) => (fallOf(code) === 'snow' ? rainMm : null)));
+  // A last flurry must not stand for a day of rain.
+  if (snow && melted >= rain / 2) return { kind: 'snow', value: snow };
   return rain ? { kind: 'rain', value: rain } : null;
 }
 

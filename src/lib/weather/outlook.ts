@@ -5,9 +5,10 @@ import type { IsoDate } from '../calendar';
 import type { Measure } from '../numbers';
 import { hoursOn, localDate, type Zone } from '../zone';
 
-import { DUST, isWet } from './conditions';
+import { DUST, DUST_STORM, isWet } from './conditions';
 import { summariseDay, type DaySummary } from './day';
 import { weatherNow, type WeatherMoment } from './moment';
+import { isStrongGust } from './thresholds';
 import type { Forecast, WeatherDay, WeatherHour } from './types';
 
 const OUTLOOK_DAYS = 14;
@@ -28,12 +29,14 @@ export interface Outlook {
   days: DaySummary[];
 }
 
-function withAir(hour: WeatherHour, air: AirMoment | undefined): OutlookHour {
+/** A dry hour of dust is named so. */
+export function withAir(hour: WeatherHour, air: AirMoment | undefined): OutlookHour {
   const { index = null, cause = null } = air ? indexedHour(air) : {};
   const isDusty = cause === 'dust' && isUnhealthy(index) && isWet(hour.code) === false;
+  const dust = isStrongGust(hour.gustKmh) ? DUST_STORM : DUST;
   return {
     ...hour,
-    code: isDusty ? DUST : hour.code,
+    code: isDusty ? dust : hour.code,
     airIndex: index,
     airCause: cause,
     uv: air?.hour.uv ?? null,

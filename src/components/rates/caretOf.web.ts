@@ -1,0 +1,5 @@
+import type { ChangeEvent } from 'react';
+
+export function caretOf({ target }: ChangeEvent<HTMLInputElement>): number {
+  return target.selectionEnd ?? Infinity;
+}
