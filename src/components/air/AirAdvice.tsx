@@ -5,10 +5,12 @@ import { Text } from '@/components/ui/Text';
 import { adviceFor, isSmogSeason, type Advice } from '@/lib/air/advice';
 import { bestHours, easingTime, worsening } from '@/lib/air/ahead';
 import { indexedHours } from '@/lib/air/hourlyIndex';
+import { severity } from '@/lib/air/levels';
 import type { AirMoment } from '@/lib/air/types';
 import type { AirVerdict } from '@/lib/air/verdict';
 import { useToday } from '@/lib/hooks/useClock';
 import { useLocale } from '@/lib/hooks/useLocale';
+import { highest } from '@/lib/numbers';
 import { isAbroad } from '@/lib/places/abroad';
 import type { Place } from '@/lib/places/types';
 import { localDate, localTime, localTimeSpan } from '@/lib/zone';
@@ -33,8 +35,9 @@ export function AirAdvice({ place, moment, verdict }: Props): ReactElement {
   const easesAt = easingTime(hours);
   const best = bestHours(hours, zone);
 
-  // Under a gauge of another level than the present air, "the same" would be misread.
-  const isSteadyUnclear = best?.kind === 'steady' && verdict.other?.kind === 'hourly';
+  // "The same" would be read as the gauge's level, so it is said only when that is the level meant.
+  const steadyLevel = severity(highest(hours.map(({ index }) => index)));
+  const isSteadyUnclear = best?.kind === 'steady' && steadyLevel !== severity(verdict.lead.index);
 
   const sentences = (advice: Advice[]): string =>
     advice.map((name) => t(`advice.${name}`)).join(' ');

@@ -148,7 +148,7 @@ export function HourBars({
               <ChartLabel
                 key={bar.time}
                 x={centreOf(bar)}
-                width={formatValue(bar.value).length * DIGIT_WIDTH}
+                width={Math.max(2, formatValue(bar.value).length) * DIGIT_WIDTH}
                 bold
                 style={{ bottom: above(bar) + (bar === peak ? peakLift : 0) }}
               >

@@ -44,7 +44,7 @@ const wind: Fact = (locale, { windiest, gustKmh }) => {
 
 const sun: Fact = ({ t }, { sunrise, sunset }, zone) =>
   sunrise && sunset
-    ? `${t('weather.sunrise')}\u00a0${localTime(sunrise, zone)} · ${t('weather.sunset')} ${localTime(sunset, zone)}`
+    ? `${t('weather.sunrise')}\u00a0${localTime(sunrise, zone)} · ${t('weather.sunset')}\u00a0${localTime(sunset, zone)}`
     : '';
 
 const FACTS: [IconName, Fact][] = [
