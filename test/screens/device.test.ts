@@ -25,6 +25,7 @@ import {
   setAppState,
   sources,
   spokenBy,
+  switchTo,
   tap,
   temperature,
   wait,
@@ -58,6 +59,18 @@ test('leaving the tab in the middle of a pull ends its spinner', async () => {
   await tap('Settings');
   await tap('Weather');
   expect(pullControl().props.refreshing).toBe(false);
+});
+
+test('a frozen tab fetches nothing for the last place, and shows the new one on return', async () => {
+  await launch({ rows: usedPhone(['Samarkand', 'Khiva'].map(town)), path: '/air' });
+  await tap('Weather');
+  await switchTo('Khiva');
+  sources.air.mockClear();
+  await wait(0.75 * HOUR);
+  await tap(/Refresh/);
+  expect(sources.air.mock.calls.map(([{ name }]) => name)).toEqual(['Khiva', 'Khiva']);
+  await tap('Air');
+  expect(screen).toSay(/^Air quality index, US AQI, \d+, Good/);
 });
 
 test('in the background nothing is fetched or located, and a return the next day catches up', async () => {

@@ -1,6 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 
+import { queryKeyOf } from '../queries/savedQueries';
 import { refreshDue } from '../queries/schedule';
+import { getActivePlace } from '../stores/activePlace';
 
 import { FIX_KEY } from './useLocation';
 import type { SavedQuery } from './useSavedQuery';
@@ -11,7 +13,7 @@ export function usePlaceRefresh({ refresh }: SavedQuery<unknown>): () => Promise
 
   return () => {
     const own = refresh();
-    for (const queryKey of [FIX_KEY, ['air']]) {
+    for (const queryKey of [FIX_KEY, queryKeyOf('air', getActivePlace())]) {
       void queryClient.refetchQueries({ queryKey, type: 'active', fetchStatus: 'idle' });
     }
     refreshDue(queryClient, 'screenOpened');

@@ -1,11 +1,11 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { correctClock } from '../clock';
-import { activePlaceOf } from '../places/active';
 import { neighboursOf } from '../places/fixes';
 import { rowNames } from '../storage/rows';
+import { getActivePlace } from '../stores/activePlace';
 import { loadPlaces, usePlaces } from '../stores/places';
-import { loadSettings, useSettings } from '../stores/settings';
+import { loadSettings } from '../stores/settings';
 import type { Forecast } from '../weather/types';
 
 import { createPruner } from './pruning';
@@ -29,7 +29,7 @@ async function loadStores(triesLeft: number = READ_TRIES): Promise<void> {
 export async function launch(queryClient: QueryClient): Promise<void> {
   await loadStores();
   const { favourites, fixes } = usePlaces.getState();
-  const place = activePlaceOf(useSettings.getState().activePlaceId, favourites, fixes[0]);
+  const place = getActivePlace();
 
   for (const shown of [place, ...(place ? neighboursOf(place, favourites, fixes) : [])]) {
     await restoreQueries(

@@ -11,8 +11,15 @@ import { DAY, isYoungerThan, MINUTE, SECOND } from '../calendar';
 import { currentTime } from '../clock';
 import { QUICK_RETRY, retryGap, type Failure, type Occasion } from '../freshness';
 import { BusyError } from '../sources/BusyError';
+import { getActivePlace } from '../stores/activePlace';
 
-import { declarationOf, type SavedData, type SavedKind } from './savedQueries';
+import {
+  declarationOf,
+  queryKeyOf,
+  SAVED_KINDS,
+  type SavedData,
+  type SavedKind,
+} from './savedQueries';
 
 const CHECK_EVERY = 10 * SECOND;
 
@@ -47,11 +54,16 @@ export function isDue(query: AnyQuery, occasion: Occasion): boolean {
 }
 
 export function refreshDue(queryClient: QueryClient, occasion: Occasion): void {
-  void queryClient.refetchQueries({
-    type: 'active',
-    fetchStatus: 'idle',
-    predicate: (query) => isDue(query, occasion),
-  });
+  // By the active place's keys: a frozen tab still observes the place that it last showed.
+  const place = getActivePlace();
+  for (const kind of SAVED_KINDS) {
+    void queryClient.refetchQueries({
+      queryKey: queryKeyOf(kind, place),
+      type: 'active',
+      fetchStatus: 'idle',
+      predicate: (query) => isDue(query, occasion),
+    });
+  }
 }
 
 /** Fetches what is on screen whenever it is due, until the returned function is called. */

@@ -45,6 +45,10 @@ test.each([
   expect(paste(text, language)).toBe(read);
 });
 
+test('a pasted comma that cannot be grouping is not read as such', () => {
+  expect(paste('12 045,605', 'en')).toBe('tooPrecise');
+});
+
 test.each(LANGUAGES)('in %s, a deletion never turns the grouping into decimals', (language) => {
   expect(type('30000⌫', language)).toBe(3000);
   expect(type('1234⌫⌫', language)).toBe(12);

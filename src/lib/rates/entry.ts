@@ -66,14 +66,15 @@ export function caretBefore(rest: string, text: string, { thousandsMark }: Notat
 
 /** Reads a field's new text. A comma or a point starts the decimals, since keypads have only one. */
 export function editEntry(before: Entry, text: string, notation: Notation): Entry | Refusal {
-  const plain = afterOneKey(before, text, notation) ?? ungrouped(text.trim());
+  const keyed = afterOneKey(before, text, notation);
+  const plain = keyed ?? ungrouped(text.trim());
   const [isNumber, digits = '', mark = '', decimals = ''] = /^(\d*)([.,]?)(\d*)$/.exec(plain) ?? [];
   if (isNumber === undefined) return 'notANumber';
 
   // Zeros that a deletion has left in front stay, for the digit that is about to replace it.
   const whole = digits.length < before.whole.length ? digits : digits.replace(/^0+\B/, '');
   // Where commas group, one stays undecided until a third digit follows it.
-  const mayGroup = mark === notation.thousandsMark;
+  const mayGroup = mark === notation.thousandsMark && (keyed !== undefined || whole.length <= 3);
   if (mayGroup && decimals.length === 3 && Number(whole) > 0)
     return { ...EMPTY_ENTRY, whole: whole + decimals };
   if (decimals.length > 2) return 'tooPrecise';
