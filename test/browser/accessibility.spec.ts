@@ -124,3 +124,20 @@ for (const language of LANGUAGES) {
     });
   }
 }
+
+test('under reduce-motion, a sheet that a link opens at launch does not slide', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    globalThis.sheetTransforms = new Set();
+    requestAnimationFrame(function record() {
+      const sheet = document.querySelector('[role=dialog]');
+      if (sheet) globalThis.sheetTransforms.add(sheet.style.transform);
+      requestAnimationFrame(record);
+    });
+  });
+  await app.open(usedPhone([SAMARKAND]), '/locations');
+  await app.button('Edit').click();
+  expect(await page.evaluate('[...sheetTransforms]')).toEqual(['translateY(0px)']);
+});

@@ -5,7 +5,8 @@ import { HAS_NATIVE_DRIVER } from './nativeDriver';
 
 const SHORT = 200;
 
-let isMotionReduced = false;
+// The setting arrives a moment after launch, and nothing moves before it does.
+let isMotionReduced = true;
 
 function setMotionReduced(isReduced: boolean): void {
   isMotionReduced = isReduced;
