@@ -3,11 +3,12 @@ import { QueryClient } from '@tanstack/react-query';
 import version1 from '../../../test/stored/version-1.json';
 import version2 from '../../../test/stored/version-2.json';
 import { settle, storage } from '../../../test/support/storage';
-import { town } from '../../../test/support/storedRows';
+import { AFTERNOON, cacheRows, rowName, town, userRows } from '../../../test/support/storedRows';
 import { usePlaces } from '../stores/places';
 import { useSettings } from '../stores/settings';
 
 import { keepStored, launch } from './launch';
+import { queryKeyOf } from './savedQueries';
 
 /** By row name, all that the app holds after a launch on these rows. */
 async function open(sample) {
@@ -80,4 +81,21 @@ test('a version 1 forecast’s rain moves to the hour of its chance', async () =
   }));
   const opened = await open({ ...version1, [FORECAST]: { version: 1, data: { ...data, hours } } });
   expect(opened[FORECAST].hours.map(({ code }) => code)).toEqual([63, 2, 2]);
+});
+
+test.each([
+  ['nothing', false],
+  ['forecast', true],
+  ['air', true],
+])('when a fix lacks %s, launch waits for a neighbour’s rows: %s', async (lacking, waits) => {
+  const [fix, neighbour] = [{ lat: 41.29, lon: 69.22 }, town('Tashkent')];
+  const rows = {
+    ...userRows([neighbour], { fixes: [fix], activePlaceId: 'current' }),
+    ...cacheRows([fix, neighbour], AFTERNOON),
+  };
+  delete rows[rowName(lacking, fix)];
+  storage.reset(rows);
+  const queryClient = new QueryClient();
+  await launch(queryClient);
+  expect(queryClient.getQueryData(queryKeyOf('forecast', neighbour)) !== undefined).toBe(waits);
 });

@@ -10,7 +10,7 @@ import type { Forecast } from '../weather/types';
 
 import { createPruner } from './pruning';
 import { keepSaving, queryKeysOf, restoreQueries } from './queryPersister';
-import { queryKeyOf, SAVED_KINDS } from './savedQueries';
+import { queryKeyOf, SAVED_KINDS, type SavedKind } from './savedQueries';
 
 const READ_TRIES = 5;
 const READ_PAUSE = 250;
@@ -36,6 +36,10 @@ export async function launch(queryClient: QueryClient): Promise<void> {
       queryClient,
       SAVED_KINDS.map((kind) => queryKeyOf(kind, shown)),
     );
+    // A farther place's data shows only where no nearer one has any.
+    const has = (kind: SavedKind): boolean =>
+      queryClient.getQueryData(queryKeyOf(kind, shown)) !== undefined;
+    if (has('forecast') && has('air')) break;
   }
   correctClock(queryClient.getQueryData<Forecast>(queryKeyOf('forecast', place)));
 }
