@@ -86,8 +86,10 @@ async function* walk(app, page, language) {
   await app.button(locale.settings.clear).click();
   await page.getByRole('alert').waitFor();
   yield 'the question before clearing';
+  // Longer than a double tap, and than the question takes to scroll into view.
+  await page.waitForTimeout(600);
   await app.button(locale.settings.clearConfirm).click();
-  await page.getByRole('alert').waitFor();
+  await app.text(locale.settings.cleared).waitFor();
   yield 'Settings';
   await app.tab(locale.tabs.weather).click();
   await app.text(locale.status.nothingSaved).waitFor();
