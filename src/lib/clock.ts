@@ -37,3 +37,11 @@ export function trueTime(phoneTime: number, stamp: number, interval: number = QU
   // A wrong zone or date is off by whole quarter hours, so the phone's minutes still count.
   return stamp + (((ahead % interval) + interval) % interval);
 }
+
+/** Only a wrong clock is earlier than the stored hours: they are then read as of their fetch. */
+export function plausibleTime(
+  { hours, fetchedAt }: { hours: { time: number }[]; fetchedAt: number },
+  clockTime: number,
+): number {
+  return clockTime < (hours[0]?.time ?? 0) ? fetchedAt : clockTime;
+}

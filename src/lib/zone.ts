@@ -35,6 +35,11 @@ export function localDate(time: number, zone: Zone): IsoDate {
   return new Date(wallClock(time, zone)).toISOString().slice(0, 10);
 }
 
+/** For a time that lies on one of the two. */
+export function todayOrTomorrow(time: number, zone: Zone, today: IsoDate): 'today' | 'tomorrow' {
+  return localDate(time, zone) === today ? 'today' : 'tomorrow';
+}
+
 /** As `23:40`, in every language. */
 export function localTime(time: number, zone: Zone): string {
   return new Date(wallClock(time, zone)).toISOString().slice(11, 16);

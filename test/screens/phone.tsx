@@ -2,6 +2,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { Profiler } from 'react';
 import { AppState } from 'react-native';
 
+import { SAVED_KINDS } from '@/lib/queries/savedQueries';
 import { Providers } from '@/Providers';
 
 import { sampleAir } from '../../dev/samples/air';
@@ -105,3 +106,5 @@ export const spokenBy = (testID) => screen.queryAllByTestId(testID).map(labelOf)
 export const temperature = () => screen.queryByTestId('temperature')?.props.children;
 
 export const NOTHING_SAVED = 'No saved data yet; connect to load';
+
+export const requestCount = () => SAVED_KINDS.flatMap((kind) => sources[kind].mock.calls).length;

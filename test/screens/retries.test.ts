@@ -1,15 +1,15 @@
 import { screen } from 'expo-router/testing-library';
 
 import { DAY, MINUTE, SECOND } from '@/lib/calendar';
+import { SAVED_KINDS } from '@/lib/queries/savedQueries';
 import { BusyError } from '@/lib/sources/BusyError';
 
 import { sampleForecast } from '../../dev/samples/weather';
 import { AFTERNOON, town, usedPhone, userRows } from '../support/storedRows';
 
-import { launch, setOnline, sources, tap, temperature, wait } from './phone';
+import { launch, requestCount, setOnline, sources, tap, temperature, wait } from './phone';
 
 const SAMARKAND = town('Samarkand');
-const SAVED_SOURCES = ['forecast', 'air', 'lastYear', 'rates'];
 const yesterdays = usedPhone([SAMARKAND], AFTERNOON - DAY);
 
 const sleep = (time) => new Promise((resolve) => setTimeout(resolve, time));
@@ -46,7 +46,7 @@ test('the wait that a provider asks for is kept, whatever the connection does', 
 });
 
 test('an hour of refusals on a signal that comes and goes takes under 30 requests', async () => {
-  SAVED_SOURCES.forEach((name) => sources[name].mockRejectedValue(new BusyError()));
+  SAVED_KINDS.forEach((name) => sources[name].mockRejectedValue(new BusyError()));
   await launch({ rows: yesterdays });
   for (let drops = 0; drops < 30; drops++) {
     await setOnline(false);
@@ -54,7 +54,7 @@ test('an hour of refusals on a signal that comes and goes takes under 30 request
     await wait(2 * MINUTE);
   }
   expect(sources.forecast.mock.calls.length).toBeGreaterThan(3);
-  expect(SAVED_SOURCES.flatMap((name) => sources[name].mock.calls).length).toBeLessThan(30);
+  expect(requestCount()).toBeLessThan(30);
 });
 
 test('when the signal returns under a hanging request, a new one follows its timeout', async () => {

@@ -5,10 +5,7 @@ import { sampleSearch } from '../../dev/samples/world';
 import { storage } from '../support/storage';
 import { AFTERNOON, someTowns, town, usedPhone, userRows, withCopies } from '../support/storedRows';
 
-import { launch, sources, spokenBy, tap, temperature } from './phone';
-
-const requestCount = () =>
-  ['forecast', 'air', 'lastYear', 'rates'].flatMap((name) => sources[name].mock.calls).length;
+import { launch, requestCount, spokenBy, tap, temperature } from './phone';
 
 test('the unit changes the screens with no request', async () => {
   await launch({ rows: usedPhone([town('Samarkand')]) });

@@ -13,7 +13,7 @@ import { useLocale } from '@/lib/hooks/useLocale';
 import { highest } from '@/lib/numbers';
 import { isAbroad } from '@/lib/places/abroad';
 import type { Place } from '@/lib/places/types';
-import { localDate, localTime, localTimeSpan } from '@/lib/zone';
+import { localTime, localTimeSpan, todayOrTomorrow } from '@/lib/zone';
 
 import { AdviceRow } from './AdviceRow';
 import { airLevelName } from './levelStyles';
@@ -41,8 +41,6 @@ export function AirAdvice({ place, moment, verdict }: Props): ReactElement {
 
   const sentences = (advice: Advice[]): string =>
     advice.map((name) => t(`advice.${name}`)).join(' ');
-  const dayOf = (time: number): 'today' | 'tomorrow' =>
-    localDate(time, zone) === today ? 'today' : 'tomorrow';
 
   return (
     <>
@@ -60,7 +58,9 @@ export function AirAdvice({ place, moment, verdict }: Props): ReactElement {
       {sensitive.length > 0 && <AdviceRow icon="heart-outline">{sentences(sensitive)}</AdviceRow>}
       {easesAt !== undefined && (
         <AdviceRow icon="trending-down">
-          {t(`air.eases.${dayOf(easesAt)}`, { time: localTime(easesAt, zone) })}
+          {t(`air.eases.${todayOrTomorrow(easesAt, zone, today)}`, {
+            time: localTime(easesAt, zone),
+          })}
         </AdviceRow>
       )}
       {best && !isSteadyUnclear && (
@@ -69,7 +69,7 @@ export function AirAdvice({ place, moment, verdict }: Props): ReactElement {
             t('air.steady')
           ) : (
             <RichText
-              text={`air.${best.kind}.${dayOf(best.from)}`}
+              text={`air.${best.kind}.${todayOrTomorrow(best.from, zone, today)}`}
               values={{ hours: localTimeSpan(best, zone) }}
             />
           )}

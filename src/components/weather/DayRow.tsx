@@ -21,7 +21,7 @@ import type { Zone } from '@/lib/zone';
 import { ConditionIcon } from './ConditionIcon';
 import { DayDetails } from './DayDetails';
 import { RangeBar } from './RangeBar';
-import { chanceOfRain, conditionName, highAndLow, temperatureColor } from './wording';
+import { chanceOfRain, conditionName, highAndLow, strongGusts, temperatureColor } from './wording';
 
 interface FiguresProps {
   day: DaySummary;
@@ -41,7 +41,7 @@ function labelOf(locale: Locale, day: DaySummary, today: IsoDate): string {
     conditionName(locale, day.code),
     chanceOfRain(locale, day),
     shownAmount(locale, day),
-    isStrongGust(day.gustKmh) && t('weather.gusts', { speed: format.wind(day.gustKmh) }),
+    strongGusts(locale, day.gustKmh),
     ...highAndLow(locale, day),
     isFrost(day.min) && t('weather.frost'),
     isHeat(day.max) && t('weather.heat'),

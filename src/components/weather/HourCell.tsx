@@ -6,11 +6,17 @@ import { InlineIcon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/lib/hooks/useLocale';
-import { isStrongGust } from '@/lib/weather/thresholds';
 import type { WeatherHour } from '@/lib/weather/types';
 
 import { ConditionIcon } from './ConditionIcon';
-import { chanceOfRain, conditionName, temperatureColor, windIcon, windName } from './wording';
+import {
+  chanceOfRain,
+  conditionName,
+  strongGusts,
+  temperatureColor,
+  windIcon,
+  windName,
+} from './wording';
 
 /** How far the temperature curve climbs from the coldest hour to the warmest. */
 export const CURVE_RISE = 18;
@@ -31,8 +37,7 @@ export function HourCell({ hour, title, isNow, width, lift }: Props): ReactEleme
   const locale = useLocale();
   const { t, format } = locale;
   const rain = chanceOfRain(locale, hour);
-  const gusts =
-    isStrongGust(hour.gustKmh) && t('weather.gusts', { speed: format.wind(hour.gustKmh) });
+  const gusts = strongGusts(locale, hour.gustKmh);
   const label = [
     title,
     format.temperature(hour.temp),

@@ -5,7 +5,7 @@ import type { Locale } from '@/lib/i18n/locale';
 import { TRANSLATIONS } from '@/lib/i18n/translations';
 import type { Measure } from '@/lib/numbers';
 import { conditionOf } from '@/lib/weather/conditions';
-import { isFrost, isHeat, showsChance } from '@/lib/weather/thresholds';
+import { isFrost, isHeat, isStrongGust, showsChance } from '@/lib/weather/thresholds';
 import type { DayExtremes, WeatherHour } from '@/lib/weather/types';
 
 // Every hour and day needs the first two, so they skip `t`, which is far slower than a look-up.
@@ -30,6 +30,10 @@ export function chanceOfRain(
   return (
     showsChance(weather) && `${t('weather.precipitation')} ${format.percent(weather.rainChance)}`
   );
+}
+
+export function strongGusts({ t, format }: Locale, gustKmh: Measure): string | false {
+  return isStrongGust(gustKmh) && t('weather.gusts', { speed: format.wind(gustKmh) });
 }
 
 export function windName({ t }: Locale, windFrom: Measure): string {

@@ -1,4 +1,5 @@
 import { HOUR, isYoungerThan } from '../calendar';
+import { plausibleTime } from '../clock';
 import { isPresent } from '../numbers';
 
 import type { AirHour, AirMoment, AirSeries } from './types';
@@ -8,12 +9,9 @@ function hasValues({ aqi, concentration }: AirHour): boolean {
 }
 
 /** Half past goes to the later hour. Once the values have ended there is none: they are out of date. */
-export function nearestHour(
-  { hours, fetchedAt }: AirSeries,
-  clockTime: number,
-): AirHour | undefined {
-  // Only a wrong clock is earlier than the stored hours.
-  const now = clockTime < (hours[0]?.time ?? 0) ? fetchedAt : clockTime;
+export function nearestHour(series: AirSeries, clockTime: number): AirHour | undefined {
+  const { hours } = series;
+  const now = plausibleTime(series, clockTime);
   const nearest = hours.find(({ time }) => isYoungerThan(HOUR, time, now + HOUR / 2));
   return nearest && hours.some((hour) => hour.time >= nearest.time && hasValues(hour))
     ? nearest

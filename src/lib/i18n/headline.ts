@@ -2,7 +2,7 @@ import { dayAfter, type IsoDate } from '../calendar';
 import { partOfDay } from '../weather/day';
 import type { SpellStatement, Statement } from '../weather/statements';
 import { shownDifference } from '../weather/units';
-import { localDate, localEndTime, localTime, type Zone } from '../zone';
+import { localDate, localEndTime, localTime, todayOrTomorrow, type Zone } from '../zone';
 
 import type { Locale } from './locale';
 
@@ -23,7 +23,7 @@ function spellClause(
   { zone, today }: Calendar,
 ): string {
   const [firstDay, lastDay] = [localDate(span.from, zone), localDate(span.to - 1, zone)];
-  const day = firstDay === today ? 'today' : 'tomorrow';
+  const day = todayOrTomorrow(span.from, zone, today);
   const end = span.isOpenEnded ? 'open' : endOf(firstDay, lastDay);
   const spell = t(`headline.spell.${hasBegun ? 'now' : day}.${end}`, {
     what: t(`headline.what.${kind}`),
@@ -47,7 +47,7 @@ function dryClause(
 }
 
 function whenOf({ t }: Locale, time: number, { zone, today, now }: Calendar): string {
-  const day = localDate(time, zone) === today ? 'today' : 'tomorrow';
+  const day = todayOrTomorrow(time, zone, today);
   const part = partOfDay(time, zone);
   // In the small hours, "tonight" is the night under way.
   const isNextNight =

@@ -1,3 +1,5 @@
+import { memoize } from '../memoize';
+
 import { distanceKm, isSamePlace, positionLabel, within } from './coordinates';
 import { CAPITAL, mountainPlaceNear, placeOfTown, TOWNS } from './towns';
 import type { BundledTown, Coordinates, Place } from './types';
@@ -33,13 +35,7 @@ function describe(position: Coordinates): Place {
 }
 
 // Many components ask about the same fix, and each answer takes a search of all the towns.
-const placesOfFixes = new WeakMap<Coordinates, Place>();
-
-export function placeOfFix(position: Coordinates): Place {
-  const place = placesOfFixes.get(position) ?? describe(position);
-  placesOfFixes.set(position, place);
-  return place;
-}
+export const placeOfFix = memoize(describe);
 
 /** Once saved, a nameless fix is no longer the "current location", so its position names it. */
 export function namedForSaving(place: Place): Place {

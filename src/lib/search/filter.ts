@@ -1,3 +1,5 @@
+import { memoize } from '../memoize';
+
 import { looseKey, plainKey, spellings } from './fold';
 
 export interface SearchNames {
@@ -66,13 +68,7 @@ function rankOf(index: Index, whole: Keys, words: Keys[]): number {
 
 /** A filter that finds an item by any of its names, however they are typed. */
 export function createFilter<T extends object>(namesOf: (item: T) => SearchNames): Filter<T> {
-  const indices = new WeakMap<T, Index>();
-
-  function indexFor(item: T): Index {
-    const index = indices.get(item) ?? indexOf(namesOf(item));
-    indices.set(item, index);
-    return index;
-  }
+  const indexFor = memoize((item: T) => indexOf(namesOf(item)));
 
   return (items, query) => {
     if (!query.trim()) return null;

@@ -1,4 +1,5 @@
 import { HOUR, isYoungerThan, MINUTE } from '../calendar';
+import { plausibleTime } from '../clock';
 import { isPresent } from '../numbers';
 import { localDate } from '../zone';
 
@@ -29,8 +30,7 @@ export function lastStoredHour({ hours }: Forecast): WeatherHour | undefined {
 
 /** Undefined once the stored hours have run out. */
 export function momentAt(forecast: Forecast, clockTime: number): WeatherMoment | undefined {
-  // Only a wrong clock is earlier than the stored hours.
-  const now = clockTime < (forecast.hours[0]?.time ?? 0) ? forecast.fetchedAt : clockTime;
+  const now = plausibleTime(forecast, clockTime);
   const hour = forecast.hours.find(({ time }) => isYoungerThan(HOUR, time, now));
   if (!hour || hour.time > (lastStoredHour(forecast)?.time ?? 0)) return undefined;
 
